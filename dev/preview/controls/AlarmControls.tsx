@@ -1,0 +1,4 @@
+export function AlarmControls(props: object): null {
+  void props;
+  return null;
+}

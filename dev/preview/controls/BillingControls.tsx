@@ -1,0 +1,4 @@
+export function BillingControls(props: object): null {
+  void props;
+  return null;
+}

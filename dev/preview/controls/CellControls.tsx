@@ -1,0 +1,4 @@
+export function CellControls(props: object): null {
+  void props;
+  return null;
+}

@@ -1,0 +1,4 @@
+export function NetworkControls(props: object): null {
+  void props;
+  return null;
+}

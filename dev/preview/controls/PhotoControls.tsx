@@ -1,0 +1,4 @@
+export function PhotoControls(props: object): null {
+  void props;
+  return null;
+}

@@ -1,0 +1,4 @@
+export function WatchControls(props: object): null {
+  void props;
+  return null;
+}

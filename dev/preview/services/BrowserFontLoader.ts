@@ -1,0 +1,3 @@
+import { FakeFontLoader } from '../../fakes/FakeFontLoader';
+
+export class BrowserFontLoader extends FakeFontLoader {}

@@ -1,0 +1,3 @@
+import { FakePhotoPicker } from '../../fakes/FakePhotoPicker';
+
+export class BrowserPhotoPicker extends FakePhotoPicker {}

@@ -1,0 +1,3 @@
+import { FakeSoundPlayer } from '../../fakes/FakeSoundPlayer';
+
+export class BrowserSoundPlayer extends FakeSoundPlayer {}

@@ -1,0 +1,3 @@
+import { FakeTcpNetwork } from '../../fakes/FakeTcpNetwork';
+
+export class BrowserTcpNetwork extends FakeTcpNetwork {}

@@ -1,0 +1,3 @@
+import { FakeViewCapturer } from '../../fakes/FakeViewCapturer';
+
+export class BrowserViewCapturer extends FakeViewCapturer {}

@@ -1,0 +1,141 @@
+import { z } from 'zod';
+import type { KeyValueStorage } from '../../services/KeyValueStorage';
+import {
+  createStorageProblemStore,
+  type StorageProblem,
+} from '../../store/storageProblemStore';
+import type { RecordDefinition } from '../../types/RecordDefinition';
+
+const QUARANTINE_PREFIX = 'quarantine/';
+
+const envelopeSchema = z.object({ version: z.int(), data: z.unknown() });
+
+/**
+ * Versioned, validated records in the key-value storage. No method throws: a
+ * failure is listed in `store`, which the app shows to the user.
+ */
+export class RecordStorage {
+  readonly store = createStorageProblemStore();
+  /** Keys whose stored value was neither read nor kept aside. Writing one would destroy it. */
+  private readonly protectedKeys = new Set<string>();
+
+  constructor(private readonly storage: KeyValueStorage) {}
+
+  /** Returns null when the record is absent, damaged or unreadable. */
+  read<Value>(definition: RecordDefinition<Value>, id?: string): Value | null {
+    return this.readKey(definition, getKey(definition, id));
+  }
+
+  /** Returns the valid members of a collection, in no particular order. */
+  readAll<Value>(definition: RecordDefinition<Value>): Value[] {
+    return this.listKeys(getKey(definition, ''))
+      .map(key => this.readKey(definition, key))
+      .filter(value => value !== null);
+  }
+
+  /** Returns false when the record was not saved. */
+  write<Value>(
+    definition: RecordDefinition<Value>,
+    data: Value,
+    id?: string,
+  ): boolean {
+    const key = getKey(definition, id);
+    const text = JSON.stringify({ version: definition.version, data });
+    return this.modifyKey(key, () => this.storage.setString(key, text));
+  }
+
+  /** Returns false when the record was not removed. */
+  remove<Value>(definition: RecordDefinition<Value>, id?: string): boolean {
+    const key = getKey(definition, id);
+    return this.modifyKey(key, () => this.storage.removeKey(key));
+  }
+
+  dismissProblems(): void {
+    this.store.setState({ problems: [] });
+  }
+
+  private listKeys(prefix: string): string[] {
+    try {
+      return this.storage.listKeys().filter(key => key.startsWith(prefix));
+    } catch {
+      this.reportProblem({ key: prefix, kind: 'unreadable' });
+      return [];
+    }
+  }
+
+  private readKey<Value>(
+    definition: RecordDefinition<Value>,
+    key: string,
+  ): Value | null {
+    try {
+      const text = this.storage.getString(key);
+      if (text === undefined) {
+        return null;
+      }
+      const value = parseRecord(definition, text);
+      if (value === null) {
+        this.quarantineRecord(key, text);
+      }
+      return value;
+    } catch {
+      this.protectedKeys.add(key);
+      this.reportProblem({ key, kind: 'unreadable' });
+      return null;
+    }
+  }
+
+  private quarantineRecord(key: string, text: string): void {
+    let index = 0;
+    while (
+      this.storage.getString(`${QUARANTINE_PREFIX}${index}/${key}`) !==
+      undefined
+    ) {
+      index++;
+    }
+    this.storage.setString(`${QUARANTINE_PREFIX}${index}/${key}`, text);
+    this.storage.removeKey(key);
+    this.reportProblem({ key, kind: 'damaged' });
+  }
+
+  private modifyKey(key: string, modify: () => void): boolean {
+    try {
+      if (!this.protectedKeys.has(key)) {
+        modify();
+        return true;
+      }
+    } catch {
+      // Reported below, like a write to a protected key.
+    }
+    this.reportProblem({ key, kind: 'unsaved' });
+    return false;
+  }
+
+  private reportProblem(problem: StorageProblem): void {
+    const { problems } = this.store.getState();
+    if (
+      !problems.some(
+        ({ key, kind }) => key === problem.key && kind === problem.kind,
+      )
+    ) {
+      this.store.setState({ problems: [...problems, problem] });
+    }
+  }
+}
+
+function getKey(definition: { name: string }, id: string | undefined): string {
+  return id === undefined ? definition.name : `${definition.name}/${id}`;
+}
+
+function parseRecord<Value>(
+  definition: RecordDefinition<Value>,
+  text: string,
+): Value | null {
+  try {
+    const { version, data } = envelopeSchema.parse(JSON.parse(text));
+    return version === definition.version
+      ? definition.schema.parse(data)
+      : null;
+  } catch {
+    return null;
+  }
+}

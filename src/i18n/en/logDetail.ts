@@ -1,0 +1,1 @@
+export const logDetail = {} as const;

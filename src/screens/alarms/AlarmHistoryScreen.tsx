@@ -1,0 +1,3 @@
+export function AlarmHistoryScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AlarmRuleScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CalculationEditorScreen(): null {
+  return null;
+}

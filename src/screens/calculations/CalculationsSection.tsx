@@ -1,0 +1,3 @@
+export function CalculationsSection(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PinnedCalculations(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CellDetailsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PlansSection(): null {
+  return null;
+}

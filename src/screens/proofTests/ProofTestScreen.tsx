@@ -1,0 +1,3 @@
+export function ProofTestScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProofTestSetupScreen(): null {
+  return null;
+}

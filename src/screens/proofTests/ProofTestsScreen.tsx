@@ -1,0 +1,3 @@
+export function ProofTestsScreen(): null {
+  return null;
+}

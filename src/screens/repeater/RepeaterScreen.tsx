@@ -1,0 +1,3 @@
+export function RepeaterScreen(): null {
+  return null;
+}

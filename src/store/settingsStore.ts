@@ -1,0 +1,6 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Settings } from '../types/settings';
+
+export function createSettingsStore(settings: Settings): StoreApi<Settings> {
+  return createStore(() => settings);
+}
