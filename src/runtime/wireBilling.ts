@@ -1,8 +1,10 @@
 import { EntitlementManager } from '../core/billing/EntitlementManager';
+import { PurchaseManager } from '../core/billing/PurchaseManager';
 import type { Foundation } from './createFoundation';
 
 export interface BillingFeature {
   entitlements: EntitlementManager;
+  purchases: PurchaseManager;
 }
 
 export function wireBilling({
@@ -19,5 +21,8 @@ export function wireBilling({
       void entitlements.refresh();
     }
   });
-  return { entitlements };
+  return {
+    entitlements,
+    purchases: new PurchaseManager({ billing, entitlements, scheduler }),
+  };
 }
