@@ -1,12 +1,14 @@
+import { CalculationManager } from '../core/calculations/CalculationManager';
 import type { Foundation } from './createFoundation';
 import type { BillingFeature } from './wireBilling';
 import type { DevicesFeature } from './wireDevices';
 
-export type CalculationsFeature = object;
+export interface CalculationsFeature {
+  calculations: CalculationManager;
+}
 
 export function wireCalculations(
   runtime: Foundation & BillingFeature & DevicesFeature,
 ): CalculationsFeature {
-  void runtime;
-  return {};
+  return { calculations: new CalculationManager(runtime) };
 }
