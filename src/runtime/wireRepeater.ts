@@ -1,10 +1,13 @@
+import { Repeater } from '../core/repeater/Repeater';
 import type { Foundation } from './createFoundation';
 import type { BillingFeature } from './wireBilling';
 import type { DevicesFeature } from './wireDevices';
 import type { CalculationsFeature } from './wireCalculations';
 import type { AlarmsFeature } from './wireAlarms';
 
-export type RepeaterFeature = object;
+export interface RepeaterFeature {
+  repeater: Repeater;
+}
 
 export function wireRepeater(
   runtime: Foundation &
@@ -14,5 +17,5 @@ export function wireRepeater(
     AlarmsFeature,
 ): RepeaterFeature {
   void runtime;
-  return {};
+  return { repeater: new Repeater() };
 }

@@ -1,0 +1,5 @@
+import { createRepeaterStore } from '../../store/repeaterStore';
+
+export class Repeater {
+  readonly store = createRepeaterStore();
+}
