@@ -19,6 +19,10 @@ export class RecordStorage {
   /** Keys whose stored value was neither read nor kept aside. Writing one would destroy it. */
   private readonly protectedKeys = new Set<string>();
 
+  /** Key prefixes of collections that could not be listed. Their existing members are protected too. */
+  private readonly unlistedPrefixes = new Set<string>();
+  private readonly writtenKeys = new Set<string>();
+
   constructor(private readonly storage: KeyValueStorage) {}
 
   /** Returns null when the record is absent, damaged or unreadable. */
@@ -58,6 +62,7 @@ export class RecordStorage {
     try {
       return this.storage.listKeys().filter(key => key.startsWith(prefix));
     } catch {
+      this.unlistedPrefixes.add(prefix);
       this.reportProblem({ key: prefix, kind: 'unreadable' });
       return [];
     }
@@ -99,8 +104,9 @@ export class RecordStorage {
 
   private modifyKey(key: string, modify: () => void): boolean {
     try {
-      if (!this.protectedKeys.has(key)) {
+      if (!this.isProtected(key)) {
         modify();
+        this.writtenKeys.add(key);
         return true;
       }
     } catch {
@@ -108,6 +114,18 @@ export class RecordStorage {
     }
     this.reportProblem({ key, kind: 'unsaved' });
     return false;
+  }
+
+  private isProtected(key: string): boolean {
+    const isUnlisted = [...this.unlistedPrefixes].some(prefix =>
+      key.startsWith(prefix),
+    );
+    return (
+      this.protectedKeys.has(key) ||
+      (isUnlisted &&
+        !this.writtenKeys.has(key) &&
+        this.storage.getString(key) !== undefined)
+    );
   }
 
   private reportProblem(problem: StorageProblem): void {
