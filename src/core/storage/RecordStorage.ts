@@ -32,9 +32,15 @@ export class RecordStorage {
 
   /** Returns the valid members of a collection, in no particular order. */
   readAll<Value>(definition: RecordDefinition<Value>): Value[] {
-    return this.listKeys(getKey(definition, ''))
-      .map(key => this.readKey(definition, key))
+    return this.listIds(definition)
+      .map(id => this.read(definition, id))
       .filter(value => value !== null);
+  }
+
+  /** Returns the ids of a collection's members, in no particular order. */
+  listIds<Value>(definition: RecordDefinition<Value>): string[] {
+    const prefix = getKey(definition, '');
+    return this.listKeys(prefix).map(key => key.slice(prefix.length));
   }
 
   /** Returns false when the record was not saved. */
