@@ -1,8 +1,39 @@
-import type { BackgroundExecution } from '../../src/services/BackgroundExecution';
+import { Emitter } from '../../src/core/events/Emitter';
+import type {
+  BackgroundExecution,
+  ServiceStatus,
+} from '../../src/services/BackgroundExecution';
 
 export class FakeBackgroundExecution implements BackgroundExecution {
-  async startService(): Promise<void> {}
-  async stopService(): Promise<void> {}
-  beginBackgroundTask(): void {}
-  endBackgroundTask(): void {}
+  readonly changes = new Emitter();
+  /** Null while the service is stopped. */
+  serviceStatus: ServiceStatus | null = null;
+  /** Rejects a start, as Android does from the background. A running service still takes updates. */
+  refusesStart = false;
+  startCallCount = 0;
+  hasBackgroundTask = false;
+  backgroundTaskCount = 0;
+
+  async startService(status: ServiceStatus): Promise<void> {
+    this.startCallCount++;
+    if (this.refusesStart && this.serviceStatus === null) {
+      throw new Error('The foreground service did not start');
+    }
+    this.serviceStatus = status;
+    this.changes.emit();
+  }
+
+  async stopService(): Promise<void> {
+    this.serviceStatus = null;
+    this.changes.emit();
+  }
+
+  beginBackgroundTask(): void {
+    this.hasBackgroundTask = true;
+    this.backgroundTaskCount++;
+  }
+
+  endBackgroundTask(): void {
+    this.hasBackgroundTask = false;
+  }
 }

@@ -1,6 +1,18 @@
-import type { SoundPlayer } from '../../src/services/SoundPlayer';
+import { Emitter } from '../../src/core/events/Emitter';
+import type { SoundName, SoundPlayer } from '../../src/services/SoundPlayer';
 
 export class FakeSoundPlayer implements SoundPlayer {
-  play(): void {}
-  stopAll(): void {}
+  readonly changes = new Emitter();
+  /** Oldest first. */
+  readonly playedSounds: SoundName[] = [];
+  stopCount = 0;
+
+  play(sound: SoundName): void {
+    this.playedSounds.push(sound);
+    this.changes.emit();
+  }
+
+  stopAll(): void {
+    this.stopCount++;
+  }
 }

@@ -1,5 +1,13 @@
-import type { Vibrator } from '../../src/services/Vibrator';
+import { Emitter } from '../../src/core/events/Emitter';
+import type { VibrationPattern, Vibrator } from '../../src/services/Vibrator';
 
 export class FakeVibrator implements Vibrator {
-  vibrate(): void {}
+  readonly changes = new Emitter();
+  /** Oldest first. */
+  readonly vibrations: VibrationPattern[] = [];
+
+  vibrate(pattern: VibrationPattern): void {
+    this.vibrations.push(pattern);
+    this.changes.emit();
+  }
 }

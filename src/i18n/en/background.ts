@@ -1,1 +1,6 @@
-export const background = {} as const;
+export const background = {
+  channels: {
+    alerts: 'Alarms and faults',
+    service: 'Monitoring status',
+  },
+} as const;
