@@ -1,10 +1,11 @@
 import { AlarmManager } from '../core/alarms/AlarmManager';
 import { AlarmMonitor } from '../core/alarms/AlarmMonitor';
-import { formatTargetLabel } from '../core/alarms/alarmText';
 import { AlertCenter } from '../core/alarms/AlertCenter';
 import { AlertChannels } from '../core/alarms/AlertChannels';
 import { AlertHistory } from '../core/alarms/AlertHistory';
+import { FaultMonitor } from '../core/alarms/FaultMonitor';
 import { NotificationAccess } from '../core/alarms/NotificationAccess';
+import { OverloadMonitor } from '../core/alarms/OverloadMonitor';
 import type { Foundation } from './createFoundation';
 import type { CalculationsFeature } from './wireCalculations';
 import type { DevicesFeature } from './wireDevices';
@@ -13,37 +14,47 @@ export interface AlarmsFeature {
   alarms: AlarmManager;
   alerts: AlertCenter;
   alertHistory: AlertHistory;
+  faults: FaultMonitor;
   notificationAccess: NotificationAccess;
 }
 
 export function wireAlarms(
-  runtime: Foundation & DevicesFeature & CalculationsFeature,
+  runtime: Foundation & Pick<DevicesFeature, 'devices'> & CalculationsFeature,
 ): AlarmsFeature {
-  const { services, records, scheduler, devices } = runtime;
+  const { services, records, scheduler, devices, calculations } = runtime;
   const notificationAccess = new NotificationAccess(services);
   const alertHistory = new AlertHistory(records, scheduler);
   const channels = new AlertChannels({ ...runtime, notificationAccess });
   const alerts = new AlertCenter({ ...runtime, alertHistory, channels });
   const alarms = new AlarmManager({ ...runtime, alerts });
-  const getTargetLabel = (id: string): string => {
-    const device = devices.getDevice(id);
-    return device
-      ? formatTargetLabel(device.name, device.transport === 'sim')
-      : id;
-  };
-  const monitor = new AlarmMonitor({
-    alarms,
-    alerts,
-    scheduler,
-    getTargetLabel,
+  const dependencies = { ...runtime, alarms, alerts };
+  const monitor = new AlarmMonitor(dependencies);
+  const overloads = new OverloadMonitor(dependencies);
+  const faults = new FaultMonitor(dependencies);
+
+  devices.samples.subscribe(sample => {
+    monitor.evaluate(sample.deviceId, sample.t, sample.grossKn, sample.netKn);
+    overloads.evaluate(sample);
   });
-  devices.samples.subscribe(sample =>
-    monitor.evaluate(sample.deviceId, sample.t, sample.grossKn, sample.netKn),
-  );
   devices.stateChanges.subscribe(({ device }) => {
     if (device.state === 'disconnected') {
       monitor.resetTarget(device.id);
+      overloads.resetDevice(device.id);
     }
   });
-  return { alarms, alerts, alertHistory, notificationAccess };
+  calculations.samples.subscribe(({ calculationId, t, grossKn, netKn }) =>
+    monitor.evaluate(calculationId, t, grossKn, netKn),
+  );
+  calculations.removals.subscribe(id =>
+    alarms.listRules(id).forEach(rule => alarms.deleteRule(rule.id)),
+  );
+  alarms.store.subscribe(({ rules }, previous) => {
+    if (
+      rules !== previous.rules &&
+      rules.some(rule => rule.enabled && rule.notify)
+    ) {
+      void notificationAccess.requestIfNeeded();
+    }
+  });
+  return { alarms, alerts, alertHistory, faults, notificationAccess };
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { AlertMessage } from './alert';
 import type { RecordDefinition } from './RecordDefinition';
 
 export const RULE_SOUNDS = ['siren', 'horn', 'beep', 'bell', 'none'] as const;
@@ -48,7 +49,8 @@ export type FaultKind =
 
 /** `t` is in monotonic milliseconds. `forceKn` is gross or net according to `rule.basis`. */
 export type AlarmEvent = { targetId: string; t: number } & (
-  | { type: 'trigger' | 'rearm'; rule: AlarmRule; forceKn: number }
+  | { type: 'trigger'; rule: AlarmRule; forceKn: number; message: AlertMessage }
+  | { type: 'rearm'; rule: AlarmRule; forceKn: number }
   | { type: 'acknowledge' }
   | { type: 'fault'; fault: FaultKind }
 );

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ALARM_DIRECTIONS, FORCE_BASES } from './alarm';
 import type { RecordDefinition } from './RecordDefinition';
+import { FORCE_UNITS } from './units';
 
 const textMessageSchema = z.object({ title: z.string(), body: z.string() });
 
@@ -12,6 +13,8 @@ const limitMessageSchema = z.object({
   thresholdKn: z.number(),
   /** Null without a tare, when gross and net are equal. */
   basis: z.enum(FORCE_BASES).nullable(),
+  /** A calculation's own unit, which overrides the display unit. */
+  unit: z.enum(FORCE_UNITS).optional(),
 });
 
 const historyEntrySchema = z.object({

@@ -2,6 +2,7 @@ import type { AlarmRule, AlarmState } from '../../types/alarm';
 import type { Scheduler } from '../time/Scheduler';
 import type { AlarmManager } from './AlarmManager';
 import type { AlertCenter } from './AlertCenter';
+import { describeTarget, type TargetSources } from './describeTarget';
 import { getRearmKn } from './ruleSettings';
 
 /** An enabled rule, prepared for the frame path. Forces are multiplied by `sign`, which makes every rule an `above` rule. */
@@ -15,11 +16,10 @@ interface Latch {
   extremeLevel: number;
 }
 
-interface Dependencies {
+interface Dependencies extends TargetSources {
   alarms: AlarmManager;
   alerts: AlertCenter;
   scheduler: Scheduler;
-  getTargetLabel(targetId: string): string;
 }
 
 /** Evaluates the enabled rules on every sample. A rule's id is the key of its alert. */
@@ -100,22 +100,23 @@ export class AlarmMonitor {
     forceKn: number,
     isTared: boolean,
   ): void {
-    const { alarms, alerts, getTargetLabel } = this.dependencies;
+    const { alarms, alerts } = this.dependencies;
     const { rule } = latch;
     const { id, targetId, vibrate, notify, repeat } = rule;
     latch.isLatched = true;
     latch.extremeLevel = forceKn * latch.sign;
+    const message = {
+      ...describeTarget(this.dependencies, targetId),
+      forceKn,
+      direction: rule.direction,
+      thresholdKn: rule.threshold,
+      basis: isTared ? rule.basis : null,
+    };
     alerts.raise({
       key: id,
       kind: 'alarm',
       targetId,
-      message: {
-        targetLabel: getTargetLabel(targetId),
-        forceKn,
-        direction: rule.direction,
-        thresholdKn: rule.threshold,
-        basis: isTared ? rule.basis : null,
-      },
+      message,
       sound: rule.sound,
       vibrate,
       notify,
@@ -128,7 +129,14 @@ export class AlarmMonitor {
         [targetId]: (triggerCounts[targetId] ?? 0) + 1,
       },
     }));
-    alarms.events.emit({ type: 'trigger', targetId, t, rule, forceKn });
+    alarms.events.emit({
+      type: 'trigger',
+      targetId,
+      t,
+      rule,
+      forceKn,
+      message,
+    });
   }
 
   private rearmRule(latch: Latch, t: number, forceKn: number): void {

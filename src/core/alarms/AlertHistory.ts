@@ -45,12 +45,12 @@ export class AlertHistory {
       sequenceNumber: (entries[0]?.sequenceNumber ?? 0) + 1,
     };
     this.records.write(HISTORY_ENTRY_RECORD, entry, entry.id);
-    entries
-      .slice(MAX_HISTORY_LENGTH - 1)
-      .forEach(({ id }) => this.records.remove(HISTORY_ENTRY_RECORD, id));
-    this.store.setState({
-      entries: [entry, ...entries.slice(0, MAX_HISTORY_LENGTH - 1)],
-    });
+    const newEntries = [entry, ...entries];
+    if (newEntries.length > MAX_HISTORY_LENGTH) {
+      const [evicted] = newEntries.splice(findEvictionIndex(newEntries), 1);
+      this.records.remove(HISTORY_ENTRY_RECORD, evicted.id);
+    }
+    this.store.setState({ entries: newEntries });
     return entry;
   }
 
@@ -93,4 +93,20 @@ function markInterrupted(entry: HistoryEntry): HistoryEntry {
   return entry.status === 'ongoing'
     ? { ...entry, status: 'interrupted' }
     : entry;
+}
+
+/** The oldest entry that no banner and no ongoing alert depends on. */
+function findEvictionIndex(entries: readonly HistoryEntry[]): number {
+  const newerKeys = new Set<string>();
+  let evictionIndex = entries.length - 1;
+  entries.forEach(({ key, status, acknowledgedAt }, index) => {
+    if (
+      newerKeys.has(key) ||
+      (acknowledgedAt !== null && status !== 'ongoing')
+    ) {
+      evictionIndex = index;
+    }
+    newerKeys.add(key);
+  });
+  return evictionIndex;
 }

@@ -23,13 +23,21 @@ export function formatRuleLimit(
   return translate(`alarms.limit.${rule.direction}`, { force });
 }
 
+export function getMessageUnit(
+  message: AlertMessage,
+  displayUnit: ForceUnit,
+): ForceUnit {
+  return 'title' in message ? displayUnit : (message.unit ?? displayUnit);
+}
+
 export function formatAlertMessage(
   message: AlertMessage,
-  unit: ForceUnit,
+  displayUnit: ForceUnit,
 ): TextMessage {
   if ('title' in message) {
     return message;
   }
+  const unit = getMessageUnit(message, displayUnit);
   return {
     title: translate('alarms.alert.title', {
       name: message.targetLabel,

@@ -10,6 +10,29 @@ export const alarms = {
     above: 'Over {{force}}',
     below: 'Under {{force}}',
   },
+  faults: {
+    signalLost: {
+      title: '{{name}}: signal lost',
+      body: 'No values, so no alarms',
+    },
+    lowBattery: {
+      title: '{{name}}: battery at {{batteryPct}}%',
+      body: 'Charge the load cell soon',
+    },
+    bluetoothOff: {
+      title: 'Bluetooth is off',
+      body: 'No values, so no alarms',
+    },
+    overload: {
+      title: '{{name}}: cell overloaded',
+      body: 'Load is beyond its range',
+    },
+    calculationUnavailable: {
+      title: '{{name}}: no result',
+      body: 'An input is missing, so no alarms',
+    },
+  },
+  test: { title: 'Test alarm', body: 'This is how an alarm reaches you' },
   errors: {
     thresholdOutOfRange: 'That threshold is out of range.',
     hysteresisOutOfRange: 'That hysteresis is out of range.',

@@ -1,0 +1,192 @@
+import type { StoreApi } from 'zustand/vanilla';
+import { translate } from '../../i18n';
+import type { Services } from '../../services/Services';
+import {
+  createFaultAlertStore,
+  type FaultAlertStoreState,
+} from '../../store/faultAlertStore';
+import { FAULT_ALERTS_RECORD, type FaultKind } from '../../types/alarm';
+import type { Calculation } from '../../types/calculation';
+import type { Device } from '../../types/device';
+import type { Unsubscribe } from '../../types/Unsubscribe';
+import { LOST_AFTER_MS, STALE_AFTER_MS } from '../devices/freshness';
+import type { RecordStorage } from '../storage/RecordStorage';
+import type { Scheduler } from '../time/Scheduler';
+import type { AlarmManager } from './AlarmManager';
+import type { AlertCenter } from './AlertCenter';
+import { describeTarget, type TargetSources } from './describeTarget';
+
+const LOW_BATTERY_PCT = 10;
+/** A battery reading sags under load and recovers, which must not alert again. */
+const RECOVERED_BATTERY_PCT = 15;
+/** A result is unavailable once an input is stale, so its alert coincides with that input's loss. */
+const UNAVAILABLE_GRACE_MS = LOST_AFTER_MS - STALE_AFTER_MS;
+
+interface Fault {
+  kind: FaultKind;
+  /** Absent when the fault concerns the phone. */
+  targetId?: string;
+  batteryPct?: number;
+}
+
+interface Dependencies extends TargetSources {
+  alarms: AlarmManager;
+  alerts: AlertCenter;
+  records: RecordStorage;
+  scheduler: Scheduler;
+  services: Pick<Services, 'bluetooth'>;
+}
+
+/**
+ * Alerts when an enabled rule or an active log cannot do its job. It compares
+ * conditions, not events, so a rule added to a lost device alerts too.
+ */
+export class FaultMonitor {
+  readonly store: StoreApi<FaultAlertStoreState>;
+  private activeKeys = new Set<string>();
+  private recordingIds: readonly string[] = [];
+  private unavailableSinceMs = new Map<string, number>();
+  private isBluetoothOff = false;
+  private bluetoothSubscription: Unsubscribe | null = null;
+
+  constructor(private readonly dependencies: Dependencies) {
+    const { records, scheduler } = dependencies;
+    this.store = createFaultAlertStore(
+      records.read(FAULT_ALERTS_RECORD)?.isEnabled ?? true,
+    );
+    scheduler.onPublish(nowMs => this.updateAlerts(nowMs));
+  }
+
+  setEnabled(isEnabled: boolean): void {
+    this.store.setState({ isEnabled });
+    this.dependencies.records.write(FAULT_ALERTS_RECORD, { isEnabled });
+  }
+
+  setRecordingDevices(deviceIds: readonly string[]): void {
+    this.recordingIds = deviceIds;
+  }
+
+  private updateAlerts(nowMs: number): void {
+    const faults = this.store.getState().isEnabled
+      ? [...this.findDeviceFaults(), ...this.findCalculationFaults(nowMs)]
+      : [];
+    const previousKeys = this.activeKeys;
+    this.activeKeys = new Set(faults.map(getAlertKey));
+    previousKeys.forEach(key => {
+      if (!this.activeKeys.has(key)) {
+        this.dependencies.alerts.resolve(key);
+      }
+    });
+    faults
+      .filter(fault => !previousKeys.has(getAlertKey(fault)))
+      .forEach(fault => this.raiseFault(fault, nowMs));
+  }
+
+  private findDeviceFaults(): Fault[] {
+    const devices = this.dependencies.devices
+      .listDevices()
+      .filter(
+        ({ id, state }) =>
+          state !== 'disconnected' &&
+          (this.hasEnabledRule(id) || this.recordingIds.includes(id)),
+      );
+    const faults = devices.flatMap(device => [
+      ...this.findSignalFault(device),
+      ...this.findBatteryFault(device),
+    ]);
+    if (devices.some(device => device.transport === 'ble')) {
+      // Not subscribed at launch, because that would show the iOS Bluetooth prompt.
+      this.bluetoothSubscription ??=
+        this.dependencies.services.bluetooth.onStateChange(state => {
+          this.isBluetoothOff = state === 'off';
+        });
+      if (this.isBluetoothOff) {
+        faults.push({ kind: 'bluetoothOff' });
+      }
+    }
+    return faults;
+  }
+
+  /** One "Bluetooth is off" alert stands for the dropouts that it causes. */
+  private findSignalFault({ id, state, transport }: Device): Fault[] {
+    const fault: Fault = { kind: 'signalLost', targetId: id };
+    const isExplained =
+      transport === 'ble' && this.isBluetoothOff && !this.isActive(fault);
+    return state === 'lost' && !isExplained ? [fault] : [];
+  }
+
+  private findBatteryFault({ id }: Device): Fault[] {
+    const { values } = this.dependencies.devices.liveStore.getState();
+    const batteryPct = values[id]?.batteryPct ?? Infinity;
+    const fault: Fault = { kind: 'lowBattery', targetId: id, batteryPct };
+    const isLow = this.isActive(fault)
+      ? batteryPct < RECOVERED_BATTERY_PCT
+      : batteryPct <= LOW_BATTERY_PCT;
+    return isLow ? [fault] : [];
+  }
+
+  private findCalculationFaults(nowMs: number): Fault[] {
+    const { calculations } = this.dependencies;
+    this.unavailableSinceMs = new Map(
+      calculations
+        .listCalculations()
+        .filter(
+          calculation =>
+            this.hasEnabledRule(calculation.id) &&
+            this.isResultExpected(calculation) &&
+            calculations.getValue(calculation.id)?.netKn === null,
+        )
+        .map(({ id }) => [id, this.unavailableSinceMs.get(id) ?? nowMs]),
+    );
+    return [...this.unavailableSinceMs]
+      .filter(([, sinceMs]) => nowMs - sinceMs >= UNAVAILABLE_GRACE_MS)
+      .map(([targetId]) => ({ kind: 'calculationUnavailable', targetId }));
+  }
+
+  /** False while no input is in use, as between jobs, and while all inputs are on their way. */
+  private isResultExpected({ deviceSlots }: Calculation): boolean {
+    const states = this.dependencies.devices
+      .listDevices()
+      .filter(
+        ({ slot, state }) =>
+          deviceSlots.includes(slot) && state !== 'disconnected',
+      )
+      .map(({ state }) => state);
+    const isStarting =
+      states.includes('connecting') && !states.includes('lost');
+    return states.length > 0 && !isStarting;
+  }
+
+  private raiseFault(fault: Fault, t: number): void {
+    const { alarms, alerts } = this.dependencies;
+    const { kind, targetId, batteryPct } = fault;
+    const name =
+      targetId && describeTarget(this.dependencies, targetId).targetLabel;
+    alerts.raise({
+      key: getAlertKey(fault),
+      kind: 'fault',
+      targetId,
+      message: {
+        title: translate(`alarms.faults.${kind}.title`, { name, batteryPct }),
+        body: translate(`alarms.faults.${kind}.body`),
+      },
+    });
+    if (targetId !== undefined) {
+      alarms.events.emit({ type: 'fault', fault: kind, targetId, t });
+    }
+  }
+
+  private hasEnabledRule(targetId: string): boolean {
+    return this.dependencies.alarms
+      .listRules(targetId)
+      .some(rule => rule.enabled);
+  }
+
+  private isActive(fault: Fault): boolean {
+    return this.activeKeys.has(getAlertKey(fault));
+  }
+}
+
+function getAlertKey({ kind, targetId }: Fault): string {
+  return targetId === undefined ? kind : `${kind}/${targetId}`;
+}
