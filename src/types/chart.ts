@@ -1,17 +1,12 @@
-export interface TimeRange {
-  startMs: number;
-  endMs: number;
-}
-
 /** The extremes of the force around time `t`. For a single sample, both are equal. */
-export interface ChartPoint {
+export interface SegmentPoint {
   t: number;
   minKn: number;
   maxKn: number;
 }
 
 /** Points in time order with no gap between them. A line breaks between segments. */
-export type ChartSegment = readonly ChartPoint[];
+export type ChartSegment = readonly SegmentPoint[];
 
 export interface ChartThreshold {
   forceKn: number;

@@ -1,9 +1,5 @@
-import type {
-  ChartMark,
-  ChartThreshold,
-  Rectangle,
-  TimeRange,
-} from '../../types/chart';
+import type { TimeRange } from '../../types/analysis';
+import type { ChartMark, ChartThreshold, Rectangle } from '../../types/chart';
 import type { Projection } from './paths';
 
 export interface PlacedThreshold {
@@ -73,18 +69,35 @@ export function placeGaps(
   return placed;
 }
 
-/** Keeps one mark of each kind per `MARK_SPACING`. */
-export function placeMarks(
-  marks: readonly ChartMark[],
-  { getX }: Projection,
-): PlacedMark[] {
-  const placed = new Map<string, PlacedMark>();
-  for (const { t, kind } of marks) {
-    const x = getX(t);
-    const key = `${kind}${Math.floor(x / MARK_SPACING)}`;
-    if (!placed.has(key)) {
-      placed.set(key, { x, kind });
+/** The index of the first of `marks` at or after `t`. */
+function findMarkIndex(marks: readonly ChartMark[], t: number): number {
+  let low = 0;
+  let high = marks.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (marks[middle].t < t) {
+      low = middle + 1;
+    } else {
+      high = middle;
     }
   }
-  return [...placed.values()];
+  return low;
+}
+
+/** Keeps one mark per `MARK_SPACING`, and skips the others unread. `marks` are in time order. */
+export function placeMarks(
+  marks: readonly ChartMark[],
+  { startMs, endMs }: TimeRange,
+  { getX }: Projection,
+  plot: Rectangle,
+): PlacedMark[] {
+  const spacingMs = ((endMs - startMs) * MARK_SPACING) / plot.width;
+  const placed: PlacedMark[] = [];
+  let index = findMarkIndex(marks, startMs);
+  while (index < marks.length && marks[index].t <= endMs) {
+    const { t, kind } = marks[index];
+    placed.push({ x: getX(t), kind });
+    index = Math.max(index + 1, findMarkIndex(marks, t + spacingMs));
+  }
+  return placed;
 }

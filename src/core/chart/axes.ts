@@ -1,7 +1,8 @@
 import { scaleLinear, scaleTime, scaleUtc } from 'd3-scale';
 import { format } from 'date-fns/format';
 import { translate } from '../../i18n';
-import type { ForceRange, TimeRange } from '../../types/chart';
+import type { TimeRange } from '../../types/analysis';
+import type { ForceRange } from '../../types/chart';
 import type { ForceUnit } from '../../types/units';
 import { formatStopwatch } from '../format/durations';
 import { convertFromKn, convertToKn } from '../units/force';

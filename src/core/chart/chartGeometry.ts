@@ -1,10 +1,10 @@
+import type { TimeRange } from '../../types/analysis';
 import type {
   ChartMark,
   ChartSegment,
   ChartThreshold,
   ForceRange,
   Rectangle,
-  TimeRange,
 } from '../../types/chart';
 import type { ForceUnit } from '../../types/units';
 import {
@@ -38,6 +38,7 @@ export interface ChartInput<Series> {
   targetBand?: ForceRange;
   /** In time order. */
   gaps?: readonly TimeRange[];
+  /** In time order. */
   marks?: readonly ChartMark[];
   /** Scales the force axis to the lines alone. By default it also spans zero, `thresholds` and `targetBand`. */
   shouldFitLines?: boolean;
@@ -110,7 +111,7 @@ export function computeChartGeometry<
     height: plotHeight,
   };
   const projection = createProjection(timeRange, forceAxis, plot);
-  const { getX, getY } = projection;
+  const { getY } = projection;
   const isVisible = ({ t }: { t: number }): boolean =>
     t >= timeRange.startMs && t <= timeRange.endMs;
 
@@ -144,6 +145,6 @@ export function computeChartGeometry<
         }
       : null,
     gaps: placeGaps(input.gaps ?? [], projection, plot),
-    marks: placeMarks((input.marks ?? []).filter(isVisible), projection),
+    marks: placeMarks(input.marks ?? [], timeRange, projection, plot),
   };
 }

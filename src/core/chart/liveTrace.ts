@@ -1,4 +1,5 @@
-import type { ChartPoint, ChartSegment, TimeRange } from '../../types/chart';
+import type { TimeRange } from '../../types/analysis';
+import type { ChartSegment, SegmentPoint } from '../../types/chart';
 import type { LiveValue } from '../../types/device';
 import { TRACE_DURATION_MS } from '../devices/ForceTrace';
 import { STALE_AFTER_MS } from '../devices/freshness';
@@ -13,7 +14,7 @@ interface TraceLayout {
 
 /** Splits a trace at its gaps. The range ends now, so the line of a silent device moves away from the edge. */
 export function layOutTrace({ trace, ageMs }: LiveTrace): TraceLayout {
-  const segments: ChartPoint[][] = [];
+  const segments: SegmentPoint[][] = [];
   const gaps: TimeRange[] = [];
   let previousT: number | undefined;
   for (const bucket of trace) {

@@ -1,4 +1,5 @@
-import type { ForceRange, Rectangle, TimeRange } from '../../types/chart';
+import type { TimeRange } from '../../types/analysis';
+import type { ForceRange, Rectangle } from '../../types/chart';
 import type { Projection } from './paths';
 
 /** Maps both ranges onto `plot`. It runs for every point, so it is plain arithmetic. */

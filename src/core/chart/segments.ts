@@ -1,15 +1,11 @@
-import type {
-  ChartPoint,
-  ChartSegment,
-  ForceRange,
-  TimeRange,
-} from '../../types/chart';
+import type { TimeRange } from '../../types/analysis';
+import type { ChartSegment, ForceRange, SegmentPoint } from '../../types/chart';
 
 function interpolatePoint(
-  from: ChartPoint,
-  to: ChartPoint,
+  from: SegmentPoint,
+  to: SegmentPoint,
   t: number,
-): ChartPoint {
+): SegmentPoint {
   const ratio = (t - from.t) / (to.t - from.t);
   return {
     t,
@@ -22,7 +18,7 @@ function clipSegment(
   segment: ChartSegment,
   { startMs, endMs }: TimeRange,
 ): ChartSegment {
-  const clipped: ChartPoint[] = [];
+  const clipped: SegmentPoint[] = [];
   segment.forEach((point, index) => {
     const previous = index > 0 ? segment[index - 1] : point;
     if (previous.t < startMs && point.t > startMs) {

@@ -1,4 +1,5 @@
-import type { ChartSegment, TimeRange } from '../../types/chart';
+import type { TimeRange } from '../../types/analysis';
+import type { ChartSegment } from '../../types/chart';
 import { createAreaPath, createLinePath } from './paths';
 import { createProjection } from './projection';
 import { clipSegments, getForceExtent, widenForceRange } from './segments';

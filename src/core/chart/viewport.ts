@@ -1,4 +1,4 @@
-import type { TimeRange } from '../../types/chart';
+import type { TimeRange } from '../../types/analysis';
 
 // A viewport is the part of a log's `bounds` that the chart shows, in whole milliseconds.
 
