@@ -159,9 +159,11 @@ export class FaultMonitor {
 
   private raiseFault(fault: Fault, t: number): void {
     const { alarms, alerts } = this.dependencies;
-    const { kind, targetId, batteryPct } = fault;
+    const { kind, targetId, batteryPct = 0 } = fault;
     const name =
-      targetId && describeTarget(this.dependencies, targetId).targetLabel;
+      targetId === undefined
+        ? ''
+        : describeTarget(this.dependencies, targetId).targetLabel;
     alerts.raise({
       key: getAlertKey(fault),
       kind: 'fault',
