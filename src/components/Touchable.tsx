@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+interface TouchableProps extends Omit<PressableProps, 'style'> {
+  accessibilityLabel: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: it requires a label, and dims while pressed or disabled. */
+export function Touchable({
+  style,
+  disabled,
+  ...pressableProps
+}: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      {...pressableProps}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.45 },
+});
