@@ -1,0 +1,53 @@
+export const logList = {
+  title: 'Logs',
+  search: 'Search logs',
+  closeSearch: 'Close search',
+  searchLabel: 'Name, device or date',
+  proofTests: 'Proof tests',
+  loading: 'Loading logs',
+  empty: {
+    title: 'No recordings yet',
+    message:
+      'Start a log from a live device. It will appear here with its chart.',
+    action: 'Go to live values',
+  },
+  noMatch: {
+    title: 'No logs match',
+    message: 'Try part of a name, a device or a date, such as “8 Jan”.',
+    action: 'Clear search',
+  },
+  storageUsed_one: '1 log · {{size}} used',
+  storageUsed_other: '{{logCount}} logs · {{size}} used',
+  sampleCount_one: '1 sample',
+  sampleCount_other: '{{sampleCount}} samples',
+  peakUnit: '{{unit}} peak',
+  failed: 'Failed',
+  recovered: 'Recovered',
+  actionsFor: 'More actions for {{name}}',
+  recording: {
+    title: 'Recording {{names}}',
+    deviceCount: '{{count}} devices',
+    open: 'Open the recording',
+    openAll: 'Open the recordings',
+    stop: 'Stop',
+    stopFor: 'Stop recording {{names}}',
+    addNote: 'Add note',
+    addNoteFor: 'Add note to {{names}}',
+    note: 'Note',
+    noteAdded: 'Note added',
+    noteFailed: 'The note could not be saved',
+  },
+  details: {
+    title: 'Name and description',
+    description: 'Description',
+    failed: 'The changes could not be saved. Free some storage and try again.',
+  },
+  deletion: {
+    title: 'Delete “{{name}}”?',
+    message:
+      'The log and its data will be removed from this phone. This cannot be undone.',
+    deleted: 'Log deleted',
+    recording: 'Stop the recording before you delete it',
+    failed: 'The log could not be deleted',
+  },
+} as const;
