@@ -1,9 +1,3 @@
-/**
- * @format
- */
+import { createAppServices, startApp } from './startApp';
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
-
-AppRegistry.registerComponent(appName, () => App);
+startApp(createAppServices());

@@ -27,8 +27,8 @@ import { createWatchChannel } from './watch/createWatchChannel';
 
 /** Shown in Android's notification settings. */
 interface ChannelNames {
-  alarms: string;
-  monitoring: string;
+  alerts: string;
+  service: string;
 }
 
 /**
@@ -49,7 +49,7 @@ export function createPhoneServices(channelNames: ChannelNames): Services {
     platform: isAndroid ? 'android' : 'ios',
     appLifecycle,
     backgroundExecution: isAndroid
-      ? new AndroidBackgroundExecution(channelNames.monitoring, clock)
+      ? new AndroidBackgroundExecution(channelNames.service, clock)
       : iosBackgroundExecution,
     billing: new StoreBilling(),
     bluetooth: new BlePlxCentral(),
@@ -58,7 +58,7 @@ export function createPhoneServices(channelNames: ChannelNames): Services {
     fileSystem: phoneFileSystem,
     fontLoader: phoneFontLoader,
     networkInfo: createNetworkInfo(),
-    notifier: new NotifeeNotifier(channelNames.alarms, storage),
+    notifier: new NotifeeNotifier(channelNames.alerts, storage),
     photoPicker: phonePhotoPicker,
     screenWakeLock: new PhoneScreenWakeLock(appLifecycle),
     soundPlayer: new PhoneSoundPlayer(),

@@ -70,7 +70,8 @@ export class PhoneTcpSocket implements TcpSocket {
   private handleClose(): void {
     if (this.state !== 'closed') {
       this.state = 'closed';
-      this.listener?.onClose();
+      // Deferred, so that the caller of `destroy` is not re-entered.
+      void Promise.resolve().then(() => this.listener?.onClose());
     }
   }
 }

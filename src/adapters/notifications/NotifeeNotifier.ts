@@ -18,7 +18,7 @@ import { COMMON_ANDROID_OPTIONS, escapeHtml } from './androidOptions';
 import { SerialQueue } from './SerialQueue';
 
 /** The sound and vibration of a channel are immutable; changing them needs a new id. */
-const CHANNEL_ID = 'alarms-v1';
+const CHANNEL_ID = 'alerts-v1';
 const PERMISSION_REQUESTED_KEY = 'notificationPermissionRequested';
 const ANDROID_13_API_LEVEL = 33;
 
@@ -133,7 +133,10 @@ function convertNotification({
       category: AndroidCategory.ALARM,
       importance: AndroidImportance.HIGH,
       showTimestamp: true,
-      style: { type: AndroidStyle.BIGTEXT, text: bodyHtml },
+      // The library rejects a style with empty text.
+      ...(body !== '' && {
+        style: { type: AndroidStyle.BIGTEXT, text: bodyHtml },
+      }),
     },
   };
 }
