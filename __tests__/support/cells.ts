@@ -1,8 +1,11 @@
 import type { CellRateHz } from '../../dev/fakes/encodeFrame';
-import type { FakeLineScale } from '../../dev/fakes/FakeLineScale';
+import { FakeLineScale } from '../../dev/fakes/FakeLineScale';
 import { flushMicrotasks } from '../../dev/fakes/VirtualClock';
+import type { Sample } from '../../src/types/reading';
 import { SIMULATOR_IDS } from '../../src/types/simulation';
 import type { TestRuntime } from './createTestRuntime';
+
+export const WIFI_CELL_PORT = 8899;
 
 export type TestCell = FakeLineScale & { id: string };
 
@@ -35,6 +38,23 @@ export async function connectFakeCell(
   await flushMicrotasks();
   sendForce(cell, forceKn);
   return Object.assign(cell, { id });
+}
+
+/** Like `connectFakeCell`, over the in-memory network at 640 Hz. `host.setOnline(false)` drops its signal. */
+export async function connectFakeWifiCell(
+  { runtime, services, clock }: TestRuntime,
+  { forceKn = 0, isManual = false }: Omit<CellOptions, 'id' | 'name'> = {},
+) {
+  const cellCount = runtime.wifiLink.store.getState().cells.length;
+  const host = services.tcp.createHost(`192.0.2.${50 + cellCount}`);
+  const cell = new FakeLineScale(clock);
+  cell.isManual = isManual;
+  await host.listen(WIFI_CELL_PORT, socket => cell.acceptSocket(socket));
+  const identity = runtime.wifiLink.addCell(host.address, WIFI_CELL_PORT);
+  runtime.devices.connect(identity);
+  await flushMicrotasks();
+  sendForce(cell, forceKn);
+  return Object.assign(cell, { id: identity.id, host });
 }
 
 /** Sends one frame now. A streaming cell then holds that force. */
@@ -85,4 +105,11 @@ export function startSteadySimulators(
   });
   clock.advance(100);
   return ids;
+}
+
+/** Collects the samples of every device from now on. */
+export function collectSamples({ runtime }: TestRuntime) {
+  const samples: Sample[] = [];
+  runtime.devices.samples.subscribe(sample => samples.push(sample));
+  return samples;
 }

@@ -1,14 +1,10 @@
 import { z } from 'zod';
+import { endpointSchema } from './endpoint';
 import type { RecordDefinition } from './RecordDefinition';
 
-const wifiCellSchema = z.object({
-  /** The device id. */
-  id: z.string().min(1),
-  host: z.string().min(1),
-  port: z.int().min(1).max(65_535),
-});
+const wifiCellSchema = endpointSchema.extend({ id: z.string().min(1) });
 
-/** The address of a serial-to-WiFi bridge with one cell behind it. */
+/** The device id and address of a cell behind a serial-to-WiFi bridge. */
 export type WifiCell = z.infer<typeof wifiCellSchema>;
 
 export const WIFI_CELL_RECORD: RecordDefinition<WifiCell> = {
