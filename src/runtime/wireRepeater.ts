@@ -1,9 +1,11 @@
+import { RepeaterReceiver } from '../core/repeater/receiver/RepeaterReceiver';
 import { Repeater } from '../core/repeater/Repeater';
+import { RepeaterSender } from '../core/repeater/sender/RepeaterSender';
 import type { Foundation } from './createFoundation';
-import type { BillingFeature } from './wireBilling';
-import type { DevicesFeature } from './wireDevices';
-import type { CalculationsFeature } from './wireCalculations';
 import type { AlarmsFeature } from './wireAlarms';
+import type { BillingFeature } from './wireBilling';
+import type { CalculationsFeature } from './wireCalculations';
+import type { DevicesFeature } from './wireDevices';
 
 export interface RepeaterFeature {
   repeater: Repeater;
@@ -16,6 +18,7 @@ export function wireRepeater(
     CalculationsFeature &
     AlarmsFeature,
 ): RepeaterFeature {
-  void runtime;
-  return { repeater: new Repeater() };
+  const sender = new RepeaterSender(runtime);
+  const receiver = new RepeaterReceiver(runtime);
+  return { repeater: new Repeater({ ...runtime, sender, receiver }) };
 }

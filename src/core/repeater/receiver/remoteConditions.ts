@@ -1,0 +1,104 @@
+import { translate } from '../../../i18n';
+import { FLAG_OVERLOAD } from '../../../types/reading';
+import type {
+  CalculationReport,
+  DeviceMessage,
+  TargetReport,
+} from '../../../types/repeaterProtocol';
+import { formatTargetLabel } from '../../alarms/alarmText';
+import type { AlertRequest } from '../../alarms/AlertRequest';
+import { getRemoteName } from './RemoteTargets';
+
+/** Something on the sender that the receiver's user must hear about. */
+export interface RemoteCondition {
+  /** Its `key` need only be unique within the target. */
+  request: AlertRequest;
+  /** Differs for each occurrence. */
+  occurrenceId: string;
+  /** On the sender's clock. Null when only the present state is known. */
+  startedAtMs: number | null;
+  isOngoing: boolean;
+  isAcknowledged: boolean;
+}
+
+export function listCalculationConditions(
+  report: CalculationReport,
+): RemoteCondition[] {
+  const label = getRemoteLabel(report, report.id);
+  return listTriggerConditions(report, label);
+}
+
+export function listDeviceConditions(
+  message: DeviceMessage,
+): RemoteCondition[] {
+  const label = getRemoteLabel(message, message.deviceId);
+  const conditions = listTriggerConditions(message, label);
+  const isOverloaded = (message.flags & FLAG_OVERLOAD) !== 0;
+  if (isOverloaded || message.overloadAtMs !== null) {
+    conditions.push({
+      request: createFaultRequest('overload', label),
+      occurrenceId: String(message.overloadAtMs),
+      startedAtMs: message.overloadAtMs,
+      isOngoing: isOverloaded,
+      isAcknowledged: false,
+    });
+  }
+  // The observer relies on this device's rules, and they cannot fire now.
+  if (message.state === 'lost' && message.alarm !== 'none') {
+    conditions.push({
+      request: createFaultRequest('signalLost', label),
+      occurrenceId: 'lost',
+      startedAtMs: null,
+      isOngoing: true,
+      isAcknowledged: false,
+    });
+  }
+  return conditions;
+}
+
+function listTriggerConditions(
+  { triggers, isTared }: TargetReport,
+  targetLabel: string,
+): RemoteCondition[] {
+  return triggers.map(trigger => ({
+    request: {
+      key: `rule/${trigger.ruleId}`,
+      kind: 'alarm',
+      message: {
+        targetLabel,
+        forceKn: trigger.force,
+        direction: trigger.direction,
+        thresholdKn: trigger.threshold,
+        basis: isTared ? trigger.basis : null,
+      },
+      sound: trigger.sound,
+      vibrate: trigger.vibrate,
+      repeat: trigger.repeat,
+    },
+    // The count starts again when the sender's app does.
+    occurrenceId: `${trigger.count}@${trigger.atMs}`,
+    startedAtMs: trigger.atMs,
+    isOngoing: trigger.state !== 'idle',
+    isAcknowledged: trigger.state === 'acknowledged',
+  }));
+}
+
+function createFaultRequest(
+  fault: 'overload' | 'signalLost',
+  name: string,
+): AlertRequest {
+  return {
+    key: fault,
+    kind: fault === 'overload' ? 'alarm' : 'fault',
+    message: {
+      title: translate(`repeater.alerts.${fault}.title`, { name }),
+      body: translate(`repeater.alerts.${fault}.body`),
+    },
+  };
+}
+
+function getRemoteLabel(report: TargetReport, id: string): string {
+  return translate('repeater.alerts.remoteTarget', {
+    name: formatTargetLabel(getRemoteName(report, id), report.simulated),
+  });
+}

@@ -1,0 +1,27 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { RemoteCalculation, RemoteDevice } from '../types/repeater';
+
+/** The receiver retries in every status but `off`, `connected` and `removed`. */
+export type ReceiverStatus =
+  'off' | 'connecting' | 'connected' | 'unreachable' | 'full' | 'removed';
+
+export interface ReceiverStoreState {
+  status: ReceiverStatus;
+  /** Silences this phone only. It ends with the connection that the user started. */
+  isMuted: boolean;
+  /** The monotonic time at which `devices` and `calculations` were computed. */
+  nowMs: number;
+  /** In slot order. */
+  devices: readonly RemoteDevice[];
+  calculations: readonly RemoteCalculation[];
+}
+
+export function createReceiverStore(): StoreApi<ReceiverStoreState> {
+  return createStore<ReceiverStoreState>(() => ({
+    status: 'off',
+    isMuted: false,
+    nowMs: 0,
+    devices: [],
+    calculations: [],
+  }));
+}
