@@ -1,14 +1,12 @@
 import { writeFileSync } from 'node:fs';
-import path from 'node:path';
+import { resolveProjectPath } from './project';
 import { encodeWav } from './sounds/encodeWav';
 import { SOUND_DEFINITIONS } from './sounds/soundDefinitions';
 import { SAMPLE_RATE_HZ, synthesizeSound } from './sounds/synthesis';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../src/assets/sounds');
-
 for (const [name, sound] of Object.entries(SOUND_DEFINITIONS)) {
   writeFileSync(
-    path.join(OUTPUT_DIRECTORY, `${name}.wav`),
+    resolveProjectPath('src/assets/sounds', `${name}.wav`),
     encodeWav(synthesizeSound(sound), SAMPLE_RATE_HZ),
   );
 }
