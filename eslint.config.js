@@ -70,6 +70,7 @@ const importZones = [
       './src',
       './modules',
       './App.tsx',
+      './startApp.tsx',
       './index.js',
       './index.wear.js',
     ],
@@ -97,7 +98,7 @@ module.exports = typescript.config(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {
-    files: ['App.tsx', '{src,dev,modules,bench,scripts}/**/*.{ts,tsx}'],
+    files: ['*.tsx', '{src,dev,modules,bench,scripts}/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks },
     rules: {
       'react-hooks/rules-of-hooks': 'error',
@@ -106,11 +107,11 @@ module.exports = typescript.config(
     },
   },
   {
-    files: ['App.tsx', 'src/**'],
+    files: ['*.tsx', 'src/**'],
     rules: { 'no-restricted-globals': ['error', ...RESTRICTED_GLOBALS] },
   },
   {
-    files: ['App.tsx', 'src/**'],
+    files: ['*.tsx', 'src/**'],
     ignores: ['src/adapters/**'],
     rules: {
       'no-restricted-imports': ['error', { patterns: NATIVE_ONLY_PACKAGES }],

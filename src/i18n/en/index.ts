@@ -12,6 +12,7 @@ import { forms } from './forms';
 import { links } from './links';
 import { live } from './live';
 import { logDetail } from './logDetail';
+import { logList } from './logList';
 import { logs } from './logs';
 import { more } from './more';
 import { plans } from './plans';
@@ -37,6 +38,7 @@ export const en = {
   links,
   live,
   logDetail,
+  logList,
   logs,
   more,
   plans,
