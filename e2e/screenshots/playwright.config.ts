@@ -1,0 +1,4 @@
+import { defineConfig } from '@playwright/test';
+import { previewConfig } from '../support/previewConfig';
+
+export default defineConfig(previewConfig, { testDir: '.' });
