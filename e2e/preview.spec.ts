@@ -28,13 +28,20 @@ test('appended file content survives a reload', async ({ page }) => {
 
   await openApp(page);
 
-  expect(await page.evaluate(() => window.tautline.services.fileSystem.getContent('/data/notes/a.txt'))).toBe('first,second');
+  expect(
+    await page.evaluate(() =>
+      window.tautline.services.fileSystem.getContent('/data/notes/a.txt'),
+    ),
+  ).toBe('first,second');
 });
 
 test('Reset data restores the default settings', async ({ page }) => {
-  const getUnit = () => page.evaluate(() => window.tautline.runtime.settings.getSettings().unit);
+  const getUnit = () =>
+    page.evaluate(() => window.tautline.runtime.settings.getSettings().unit);
   await page.setViewportSize(VIEWPORTS.desktop);
-  await page.evaluate(() => window.tautline.runtime.settings.updateSettings({ unit: 'lbf' }));
+  await page.evaluate(() =>
+    window.tautline.runtime.settings.updateSettings({ unit: 'lbf' }),
+  );
   await openApp(page);
   expect(await getUnit()).toBe('lbf');
 

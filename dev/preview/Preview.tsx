@@ -5,7 +5,9 @@ import { ControlPanel } from './panel/ControlPanel';
 import type { ControlsProps, PreviewContext } from './PreviewContext';
 
 /** Wider than a tablet, and not a touch screen. */
-const desktopWindow = matchMedia('(min-width: 1200px) and (min-aspect-ratio: 7/5) and (not (pointer: coarse))');
+const desktopWindow = matchMedia(
+  '(min-width: 1200px) and (min-aspect-ratio: 7/5) and (not (pointer: coarse))',
+);
 
 const FRAME_INSETS = { top: 36, bottom: 16, left: 0, right: 0 };
 const NO_INSETS = { top: 0, bottom: 0, left: 0, right: 0 };
@@ -16,8 +18,15 @@ function subscribeToWindowSize(onChange: () => void): () => void {
 }
 
 /** The app in a phone frame beside the control panel, or alone in a smaller window. */
-export function Preview({ runtime, services, navigationRef }: PreviewContext): ReactElement {
-  const isFramed = useSyncExternalStore(subscribeToWindowSize, () => desktopWindow.matches);
+export function Preview({
+  runtime,
+  services,
+  navigationRef,
+}: PreviewContext): ReactElement {
+  const isFramed = useSyncExternalStore(
+    subscribeToWindowSize,
+    () => desktopWindow.matches,
+  );
   return (
     <div className={isFramed ? 'preview framed' : 'preview'}>
       <main className="device">
@@ -31,11 +40,21 @@ export function Preview({ runtime, services, navigationRef }: PreviewContext): R
   );
 }
 
-function BackgroundCover({ services: { appLifecycle } }: Pick<ControlsProps, 'services'>): ReactElement | null {
-  const isForeground = useSyncExternalStore(onChange => appLifecycle.onChange(onChange), () => appLifecycle.isForeground());
+function BackgroundCover({
+  services: { appLifecycle },
+}: Pick<ControlsProps, 'services'>): ReactElement | null {
+  const isForeground = useSyncExternalStore(
+    onChange => appLifecycle.onChange(onChange),
+    () => appLifecycle.isForeground(),
+  );
   return isForeground ? null : (
-    <button className="background-cover" onClick={() => appLifecycle.setForeground(true)}>
-      Tautline is in the background.<br />Click to return.
+    <button
+      className="background-cover"
+      onClick={() => appLifecycle.setForeground(true)}
+    >
+      Tautline is in the background.
+      <br />
+      Click to return.
     </button>
   );
 }

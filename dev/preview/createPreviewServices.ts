@@ -1,5 +1,8 @@
 import type { PaidOption, Entitlement } from '../../src/types/entitlement';
-import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
+import {
+  createFakeServices,
+  type FakeServices,
+} from '../fakes/createFakeServices';
 import { addDemoCells } from './addDemoCells';
 import { BrowserClock } from './services/BrowserClock';
 import { BrowserFileSharer } from './services/BrowserFileSharer';
@@ -12,7 +15,8 @@ import { BrowserTcpNetwork } from './services/BrowserTcpNetwork';
 import { BrowserViewCapturer } from './services/BrowserViewCapturer';
 
 /** Each value of `?phone=` is a phone with its own stored data. */
-export const PHONE_NUMBER = Number(new URLSearchParams(location.search).get('phone')) || 1;
+export const PHONE_NUMBER =
+  Number(new URLSearchParams(location.search).get('phone')) || 1;
 const NAMESPACE = `tautline-phone-${PHONE_NUMBER}`;
 const PURCHASES_KEY = `${NAMESPACE}-purchases`;
 const RESET_KEY = 'tautline-reset-requested';
@@ -51,10 +55,16 @@ export function resetPreviewData(): void {
 
 /** A store account outlives the app's process. */
 function persistPurchases({ billing }: FakeServices): void {
-  const purchases: Entitlement[] = JSON.parse(localStorage.getItem(PURCHASES_KEY) ?? '[]');
-  purchases.forEach(({ key, period }) => billing.grantOption(key as PaidOption, period));
+  const purchases: Entitlement[] = JSON.parse(
+    localStorage.getItem(PURCHASES_KEY) ?? '[]',
+  );
+  purchases.forEach(({ key, period }) =>
+    billing.grantOption(key as PaidOption, period),
+  );
   window.addEventListener('pagehide', () => {
-    const activePurchases = billing.listPurchases().filter(({ active }) => active);
+    const activePurchases = billing
+      .listPurchases()
+      .filter(({ active }) => active);
     localStorage.setItem(PURCHASES_KEY, JSON.stringify(activePurchases));
   });
 }

@@ -11,13 +11,18 @@
     <div id="root">
       <div class="building">
         <h1>Tautline</h1>
-        <p id="build-status">Building the preview. The first build takes about a minute.</p>
+        <p id="build-status">
+          Building the preview. The first build takes about a minute.
+        </p>
       </div>
     </div>
     <script
       async
       src="/dev/preview/main.bundle?platform=web&dev=true"
-      onerror="document.getElementById('build-status').textContent = 'The build failed. The terminal shows the error.'"
+      onerror="
+        document.getElementById('build-status').textContent =
+          'The build failed. The terminal shows the error.'
+      "
     ></script>
   </body>
 </html>

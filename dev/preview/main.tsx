@@ -7,8 +7,14 @@ import { Preview } from './Preview';
 async function startPreview(): Promise<void> {
   await Promise.all([...document.fonts].map(font => font.load()));
   const services = await createPreviewServices();
-  window.tautline = { services, runtime: createRuntime(services), navigationRef: createNavigationContainerRef() };
-  createRoot(document.getElementById('root')!).render(<Preview {...window.tautline} />);
+  window.tautline = {
+    services,
+    runtime: createRuntime(services),
+    navigationRef: createNavigationContainerRef(),
+  };
+  createRoot(document.getElementById('root')!).render(
+    <Preview {...window.tautline} />,
+  );
 }
 
 void startPreview();

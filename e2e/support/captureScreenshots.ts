@@ -11,7 +11,11 @@ interface CaptureOptions {
 }
 
 /** Writes the page's current state to `screenshots/<name>-<viewport>-<theme>.png`, in both themes. */
-export async function captureScreenshots(page: Page, name: string, { small, tablet }: CaptureOptions = {}) {
+export async function captureScreenshots(
+  page: Page,
+  name: string,
+  { small, tablet }: CaptureOptions = {},
+) {
   const viewportNames = [
     'phone' as const,
     ...(small ? (['small'] as const) : []),
@@ -23,7 +27,13 @@ export async function captureScreenshots(page: Page, name: string, { small, tabl
     for (const colorScheme of ['light', 'dark'] as const) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(SETTLE_MS);
-      await page.screenshot({ path: path.join(PROJECT_DIRECTORY, 'screenshots', `${name}-${viewportName}-${colorScheme}.png`) });
+      await page.screenshot({
+        path: path.join(
+          PROJECT_DIRECTORY,
+          'screenshots',
+          `${name}-${viewportName}-${colorScheme}.png`,
+        ),
+      });
     }
   }
   await page.setViewportSize(originalViewport);

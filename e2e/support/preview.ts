@@ -10,7 +10,9 @@ export { expect };
 export const test = baseTest.extend({
   page: async ({ page, context }, runTest) => {
     const errors: string[] = [];
-    context.on('weberror', webError => errors.push(String(webError.error().stack)));
+    context.on('weberror', webError =>
+      errors.push(String(webError.error().stack)),
+    );
     context.on('console', message => {
       if (message.type() === 'error') {
         errors.push(message.text());
@@ -36,9 +38,14 @@ export async function press(page: Page, name: string | RegExp) {
   await page.getByRole('button', { name, exact: true }).click();
 }
 
-export async function navigate<Route extends keyof StackParamList>(page: Page, name: Route, params?: StackParamList[Route]) {
+export async function navigate<Route extends keyof StackParamList>(
+  page: Page,
+  name: Route,
+  params?: StackParamList[Route],
+) {
   await page.evaluate(
-    payload => window.tautline.navigationRef.dispatch({ type: 'NAVIGATE', payload }),
+    payload =>
+      window.tautline.navigationRef.dispatch({ type: 'NAVIGATE', payload }),
     { name: name as string, params: params as object | undefined, pop: true },
   );
 }

@@ -20,10 +20,14 @@ const baseURL = `http://127.0.0.1:${port}`;
 function findChromium(): string {
   const executablePath = (process.env.PATH ?? '')
     .split(path.delimiter)
-    .flatMap(directory => CHROMIUM_NAMES.map(name => path.join(directory, name)))
+    .flatMap(directory =>
+      CHROMIUM_NAMES.map(name => path.join(directory, name)),
+    )
     .find(existsSync);
   if (executablePath === undefined) {
-    throw new Error(`The browser tests need one of these on PATH: ${CHROMIUM_NAMES.join(', ')}`);
+    throw new Error(
+      `The browser tests need one of these on PATH: ${CHROMIUM_NAMES.join(', ')}`,
+    );
   }
   return executablePath;
 }
@@ -42,7 +46,9 @@ export const previewConfig: PlaywrightTestConfig = {
     colorScheme: 'dark',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? findChromium() },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+    },
   },
   webServer: {
     command: `npm run -s dev -- --port ${port}`,

@@ -1,4 +1,9 @@
-import { useEffect, useReducer, type ComponentType, type ReactElement } from 'react';
+import {
+  useEffect,
+  useReducer,
+  type ComponentType,
+  type ReactElement,
+} from 'react';
 import { AlarmControls } from '../controls/AlarmControls';
 import { BillingControls } from '../controls/BillingControls';
 import { CellControls } from '../controls/CellControls';
@@ -11,7 +16,13 @@ import type { ControlsProps } from '../PreviewContext';
 const REFRESH_INTERVAL_MS = 250;
 
 const SECTIONS: readonly ComponentType<ControlsProps>[] = [
-  CellControls, PhoneControls, AlarmControls, BillingControls, NetworkControls, PhotoControls, WatchControls,
+  CellControls,
+  PhoneControls,
+  AlarmControls,
+  BillingControls,
+  NetworkControls,
+  PhotoControls,
+  WatchControls,
 ];
 
 /** Renders after each input and on an interval, so a section can read a stand-in's fields directly. */
@@ -22,11 +33,21 @@ export function ControlPanel(props: ControlsProps): ReactElement {
     return () => clearInterval(interval);
   }, []);
   return (
-    <aside className="panel" aria-label="Preview controls" onChange={refresh} onClick={refresh}>
+    <aside
+      className="panel"
+      aria-label="Preview controls"
+      onChange={refresh}
+      onClick={refresh}
+    >
       <h1>Preview controls</h1>
-      <p>These stand in for the load cells, the phone and the store. They are not part of the app.</p>
+      <p>
+        These stand in for the load cells, the phone and the store. They are not
+        part of the app.
+      </p>
       <div className="panel-sections">
-        {SECTIONS.map((Section, index) => <Section key={index} {...props} />)}
+        {SECTIONS.map((Section, index) => (
+          <Section key={index} {...props} />
+        ))}
       </div>
     </aside>
   );

@@ -16,9 +16,14 @@ export class BrowserFileSystem extends FakeFileSystem {
 
   /** IndexedDB returns the chunks in key order: by path, then by offset. */
   async restoreFiles(): Promise<void> {
-    for (const [[path], chunk] of await entries<ChunkKey, FakeFile>(this.chunks)) {
+    for (const [[path], chunk] of await entries<ChunkKey, FakeFile>(
+      this.chunks,
+    )) {
       await this.createDirectory(path.slice(0, path.lastIndexOf('/')));
-      this.files.set(path, { ...chunk, bytes: (this.files.get(path)?.bytes ?? '') + chunk.bytes });
+      this.files.set(path, {
+        ...chunk,
+        bytes: (this.files.get(path)?.bytes ?? '') + chunk.bytes,
+      });
     }
   }
 
@@ -37,7 +42,11 @@ export class BrowserFileSystem extends FakeFileSystem {
   override async deletePath(path: string): Promise<void> {
     const previousPaths = [...this.files.keys()];
     await super.deletePath(path);
-    await Promise.all(previousPaths.filter(other => !this.files.has(other)).map(other => this.deleteChunks(other)));
+    await Promise.all(
+      previousPaths
+        .filter(other => !this.files.has(other))
+        .map(other => this.deleteChunks(other)),
+    );
   }
 
   private async saveChunk(key: ChunkKey, bytes: BinaryString): Promise<void> {
@@ -47,6 +56,8 @@ export class BrowserFileSystem extends FakeFileSystem {
   }
 
   private async deleteChunks(path: string): Promise<void> {
-    await this.chunks('readwrite', store => store.delete(IDBKeyRange.bound([path, 0], [path, Infinity])));
+    await this.chunks('readwrite', store =>
+      store.delete(IDBKeyRange.bound([path, 0], [path, Infinity])),
+    );
   }
 }
