@@ -3,6 +3,7 @@ import {
   createFakeServices,
   type FakeServices,
 } from '../fakes/createFakeServices';
+import { FakeNetworkInfo } from '../fakes/FakeNetworkInfo';
 import { addDemoCells } from './addDemoCells';
 import { BrowserClock } from './services/BrowserClock';
 import { BrowserFileSharer } from './services/BrowserFileSharer';
@@ -13,6 +14,7 @@ import { BrowserSoundPlayer } from './services/BrowserSoundPlayer';
 import { BrowserStorage } from './services/BrowserStorage';
 import { BrowserTcpNetwork } from './services/BrowserTcpNetwork';
 import { BrowserViewCapturer } from './services/BrowserViewCapturer';
+import { BrowserWebSocketClient } from './services/BrowserWebSocketClient';
 
 /** Each value of `?phone=` is a phone with its own stored data. */
 export const PHONE_NUMBER =
@@ -32,6 +34,7 @@ export async function createPreviewServices(): Promise<FakeServices> {
     storage.listKeys().forEach(key => storage.removeKey(key));
     await fileSystem.deletePath(fileSystem.dataDirectory);
   }
+  const tcp = new BrowserTcpNetwork();
   const services = createFakeServices(clock, {
     storage,
     fileSystem,
@@ -39,7 +42,9 @@ export async function createPreviewServices(): Promise<FakeServices> {
     fontLoader: new BrowserFontLoader(),
     photoPicker: new BrowserPhotoPicker(fileSystem),
     soundPlayer: new BrowserSoundPlayer(),
-    tcp: new BrowserTcpNetwork(),
+    tcp,
+    networkInfo: new FakeNetworkInfo(tcp.address),
+    webSocket: new BrowserWebSocketClient(tcp),
     viewCapturer: new BrowserViewCapturer(fileSystem),
   });
   persistPurchases(services);

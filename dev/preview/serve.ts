@@ -67,8 +67,14 @@ function reportBuildError(event: ReportableEvent): void {
 
 async function servePreview(): Promise<void> {
   const port = parsePort();
-  const config = await loadConfig({ config: path.join(PROJECT_DIRECTORY, 'dev/metro.config.js'), port });
-  const { middleware } = await createConnectMiddleware({ ...config, reporter: { update: reportBuildError } });
+  const config = await loadConfig({
+    config: path.join(PROJECT_DIRECTORY, 'dev/metro.config.js'),
+    port,
+  });
+  const { middleware } = await createConnectMiddleware({
+    ...config,
+    reporter: { update: reportBuildError },
+  });
   const staticFiles = listStaticFiles();
   const server = createServer((request, response) => {
     const filePath = staticFiles.get(request.url?.split('?')[0] ?? '/');
