@@ -1,13 +1,11 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { RepeaterPreferences } from '../types/repeater';
 
-export type RepeaterMode = 'off' | 'sender' | 'receiver';
+type RepeaterMode = 'off' | 'sender' | 'receiver';
 
 export interface RepeaterStoreState {
   /** Always `off` at launch. In the other modes the app must keep running in the background. */
   mode: RepeaterMode;
-  /** True while the repeater runs with `preferences.isKeepAwakeOn`. */
-  shouldKeepAwake: boolean;
   preferences: RepeaterPreferences;
 }
 
@@ -16,7 +14,6 @@ export function createRepeaterStore(
 ): StoreApi<RepeaterStoreState> {
   return createStore<RepeaterStoreState>(() => ({
     mode: 'off',
-    shouldKeepAwake: false,
     preferences,
   }));
 }

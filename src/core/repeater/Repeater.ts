@@ -1,7 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 import {
   createRepeaterStore,
-  type RepeaterMode,
   type RepeaterStoreState,
 } from '../../store/repeaterStore';
 import type { Endpoint } from '../../types/endpoint';
@@ -47,7 +46,7 @@ export class Repeater {
     const status = await sender.start(port);
     if (status === 'listening') {
       this.savePreferences({ senderPort: port });
-      this.setMode('sender');
+      this.store.setState({ mode: 'sender' });
     }
     return status;
   }
@@ -57,25 +56,17 @@ export class Repeater {
     sender.stop();
     receiver.start(endpoint);
     this.savePreferences({ receiverEndpoint: endpoint });
-    this.setMode('receiver');
+    this.store.setState({ mode: 'receiver' });
   }
 
   stop(): void {
     this.dependencies.sender.stop();
     this.dependencies.receiver.stop();
-    this.setMode('off');
+    this.store.setState({ mode: 'off' });
   }
 
   setKeepAwake(isKeepAwakeOn: boolean): void {
     this.savePreferences({ isKeepAwakeOn });
-    this.setMode(this.store.getState().mode);
-  }
-
-  private setMode(mode: RepeaterMode): void {
-    this.store.setState(({ preferences }) => ({
-      mode,
-      shouldKeepAwake: mode !== 'off' && preferences.isKeepAwakeOn,
-    }));
   }
 
   private savePreferences(changes: Partial<RepeaterPreferences>): void {
