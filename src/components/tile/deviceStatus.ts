@@ -85,9 +85,9 @@ export function getLimitStatus(
       color: 'danger',
     };
   }
-  const limit =
-    rule &&
-    formatLimit(rule, device.tareOffset, formatForce(rule.threshold, unit));
+  const limit = rule
+    ? formatLimit(rule, device.tareOffset, formatForce(rule.threshold, unit))
+    : '';
   if (isInAlarm(snapshot)) {
     const label = rule
       ? translate(`live.alarm.passed.${rule.direction}`, { limit })
