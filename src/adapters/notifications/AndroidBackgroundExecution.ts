@@ -20,7 +20,7 @@ const RESTART_DELAY_MS = 500;
 /** Construct it while the entry point is evaluated: it registers the runner of the foreground service. */
 export class AndroidBackgroundExecution implements BackgroundExecution {
   private readonly queue = new SerialQueue();
-  private shouldRun = false;
+  private isStartConfirmed = false;
   /** Non-null while the service runs. */
   private resolveRunner: (() => void) | null = null;
 
@@ -33,40 +33,50 @@ export class AndroidBackgroundExecution implements BackgroundExecution {
 
   startService(status: ServiceStatus): Promise<void> {
     return this.queue.enqueue(async () => {
-      this.shouldRun = true;
-      await this.displayStatus(status);
-      // The library reports success for some refused starts; only the call of the runner confirms one.
-      const isRunning = (): boolean => this.resolveRunner !== null;
-      await this.waitUntil(isRunning, START_TIMEOUT_MS);
-      if (!isRunning()) {
-        throw new Error(
-          `The foreground service did not start within ${START_TIMEOUT_MS} ms`,
-        );
+      if (this.isRunning()) {
+        // After a failed update the service still runs, with its previous status.
+        await this.displayStatus(status).catch(() => {});
+      } else {
+        await this.launchService(status);
       }
     });
   }
 
   stopService(): Promise<void> {
-    return this.queue.enqueue(() => {
-      this.shouldRun = false;
-      return this.stopRunner();
-    });
+    return this.queue.enqueue(() => this.stopRunner());
   }
 
   beginBackgroundTask(): void {}
 
   endBackgroundTask(): void {}
 
+  private isRunning(): boolean {
+    return this.resolveRunner !== null;
+  }
+
+  private async launchService(status: ServiceStatus): Promise<void> {
+    this.isStartConfirmed = false;
+    await this.displayStatus(status);
+    // The library reports success for some refused starts; only the call of the runner confirms one.
+    await this.waitUntil(() => this.isRunning(), START_TIMEOUT_MS);
+    this.isStartConfirmed = this.isRunning();
+    if (!this.isStartConfirmed) {
+      throw new Error(
+        `The foreground service did not start within ${START_TIMEOUT_MS} ms`,
+      );
+    }
+  }
+
   private runService(): Promise<void> {
     NativeMonitoring.acquireWakeLock();
+    // A start that timed out can still complete. Its caller saw a failure and would never stop it.
+    void this.queue.enqueue(async () => {
+      if (!this.isStartConfirmed) {
+        await this.stopRunner();
+      }
+    });
     return new Promise(resolve => {
       this.resolveRunner = resolve;
-      // A start that timed out can still complete, after `stopService`.
-      void this.queue.enqueue(async () => {
-        if (!this.shouldRun) {
-          await this.stopRunner();
-        }
-      });
     });
   }
 
