@@ -50,9 +50,19 @@ export class FakeBilling implements Billing {
     this.changes.emit();
   }
 
-  /** Ends an option, as an expiry or a refund does. */
+  /** Ends an option, as a refund does. */
   revokeOption(key: PaidOption): void {
     this.purchases = this.purchases.filter(purchase => purchase.key !== key);
+    this.changes.emit();
+  }
+
+  /** Lets every subscription run out now. Lifetime purchases stay. */
+  expireSubscriptions(): void {
+    const now = new Date(this.clock.getWallTimeMs()).toISOString();
+    this.purchases = this.purchases.map(purchase => ({
+      ...purchase,
+      expiresAt: purchase.expiresAt && now,
+    }));
     this.changes.emit();
   }
 
