@@ -50,6 +50,8 @@ const logSessionSchema = z.object({
   sampleCount: z.int(),
   /** The largest magnitude of any device. */
   peakKn: z.number().nullable(),
+  /** The slot of the device that has `peakKn`. Null until `sparkline` is computed. */
+  peakSlot: slotSchema.nullable(),
   /** The CSV's header and complete rows. */
   byteLength: z.int(),
   /** The CSV, its summaries and its events. */
