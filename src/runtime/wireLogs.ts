@@ -1,13 +1,50 @@
+import { listNetThresholds } from '../core/alarms/alarmStatus';
+import { FileReader } from '../core/logs/FileReader';
+import { logAlarmEvents } from '../core/logs/logAlarmEvents';
+import { LogLibrary } from '../core/logs/LogLibrary';
+import { LogRecorder } from '../core/logs/LogRecorder';
+import { translate } from '../i18n';
 import type { Foundation } from './createFoundation';
-import type { BillingFeature } from './wireBilling';
-import type { DevicesFeature } from './wireDevices';
 import type { AlarmsFeature } from './wireAlarms';
+import type { BillingFeature } from './wireBilling';
+import type { CalculationsFeature } from './wireCalculations';
+import type { DevicesFeature } from './wireDevices';
 
-export type LogsFeature = object;
+export interface LogsFeature {
+  fileReader: FileReader;
+  logs: LogLibrary;
+  recorder: LogRecorder;
+}
 
 export function wireLogs(
-  runtime: Foundation & BillingFeature & DevicesFeature & AlarmsFeature,
+  runtime: Foundation &
+    BillingFeature &
+    DevicesFeature &
+    CalculationsFeature &
+    AlarmsFeature,
 ): LogsFeature {
-  void runtime;
-  return {};
+  const { alarms, clock, scheduler, toasts } = runtime;
+  const { fileSystem } = runtime.services;
+  const fileReader = new FileReader(fileSystem, clock, scheduler);
+  const logs = new LogLibrary({ ...runtime, fileReader });
+  const recorder = new LogRecorder({
+    ...runtime,
+    fileSystem,
+    logs,
+    getThresholds: ({ id, tareOffset }) =>
+      listNetThresholds(alarms.listRules(), id, tareOffset).map(
+        ({ direction, thresholdKn }) => ({ direction, thresholdKn }),
+      ),
+  });
+  logAlarmEvents({ ...runtime, recorder });
+  recorder.ends.subscribe(({ session, nextSessionId }) => {
+    if (nextSessionId !== null) {
+      toasts.emit({
+        tone: 'warning',
+        title: translate('logs.continuedTitle'),
+        body: translate('logs.continuedBody', { name: session.name }),
+      });
+    }
+  });
+  return { fileReader, logs, recorder };
 }

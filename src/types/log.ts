@@ -56,7 +56,7 @@ const logSessionSchema = z.object({
   byteLength: z.int(),
   /** The CSV, its summaries and its events. */
   diskByteLength: z.int(),
-  /** The force of largest magnitude in each of a few equal intervals that has data. Null until computed after the end. */
+  /** The outline of the device in `peakSlot`: its forces of largest magnitude in a few equal intervals. Null until computed after the end. */
   sparkline: z.array(z.number()).nullable(),
 });
 

@@ -57,8 +57,8 @@ export class ActiveLog {
     }
   }
 
-  async writeAllRows(): Promise<void> {
-    this.recording.drainAllRows();
+  async writeReceivedRows(): Promise<void> {
+    this.recording.drainReceivedRows();
     await this.writePending();
   }
 

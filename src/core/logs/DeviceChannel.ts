@@ -57,6 +57,11 @@ export class DeviceChannel {
     }
   }
 
+  /** The time that a gap marker would get, or Infinity in a gap. */
+  getNextRowMs(): number {
+    return this.gapStartMs === null ? this.lastFrameMs + 1 : Infinity;
+  }
+
   closeInterval(): void {
     if (this.candidateMs !== null) {
       this.addRow(this.candidateMs, this.candidateKn);

@@ -35,8 +35,14 @@ export class LogLibrary {
   /** Each session that enters the list or changes. */
   readonly changes = new Emitter<LogSession>();
   private readonly sessions = new Map<string, LogSession>();
+  private readonly deletedIds = new Set<string>();
 
   constructor(private readonly dependencies: Dependencies) {
+    const { fileSystem } = dependencies.fileReader;
+    // Listed before a recording can create a file. After a failure, the files wait for the next launch.
+    const listing = fileSystem
+      .listFiles(`${fileSystem.dataDirectory}/${CSV_DIRECTORY}`)
+      .catch(() => []);
     // Ids sort by creation time.
     const ids = dependencies.records.listIds(LOG_SESSION_RECORD).sort();
     const loadBatch = (): void => {
@@ -45,7 +51,7 @@ export class LogLibrary {
       if (ids.length > 0) {
         dependencies.scheduler.runAfter(0, loadBatch);
       } else {
-        void this.recoverUnlistedFiles();
+        void listing.then(files => this.recoverUnlistedFiles(files));
       }
     };
     loadBatch();
@@ -88,6 +94,7 @@ export class LogLibrary {
       return 'failed';
     }
     this.sessions.delete(id);
+    this.deletedIds.add(id);
     this.publishSessions();
     return 'deleted';
   }
@@ -142,12 +149,7 @@ export class LogLibrary {
     }
   }
 
-  private async recoverUnlistedFiles(): Promise<void> {
-    const { fileSystem } = this.dependencies.fileReader;
-    // When listing fails, the files stay for the next launch.
-    const files = await fileSystem
-      .listFiles(`${fileSystem.dataDirectory}/${CSV_DIRECTORY}`)
-      .catch(() => []);
+  private recoverUnlistedFiles(files: readonly FileEntry[]): void {
     files
       .filter(file => file.name.endsWith(CSV_EXTENSION))
       .forEach(file => this.recoverFile(file));
@@ -157,7 +159,7 @@ export class LogLibrary {
 
   private recoverFile({ name, byteLength, modifiedAtMs }: FileEntry): void {
     const id = name.slice(0, -CSV_EXTENSION.length);
-    if (!this.getSession(id)) {
+    if (!this.getSession(id) && !this.deletedIds.has(id)) {
       this.setSession({
         ...createSession({
           id,

@@ -124,9 +124,9 @@ export class LogRecorder {
     await Promise.all(this.activeLogs.map(log => log.stop()));
   }
 
-  /** Writes every buffered row now, as before a suspension. */
+  /** Writes the buffered rows now, as before a suspension. */
   async flush(): Promise<void> {
-    await Promise.all(this.activeLogs.map(log => log.writeAllRows()));
+    await Promise.all(this.activeLogs.map(log => log.writeReceivedRows()));
   }
 
   /** Resolves to false when the note was not saved, as after the session's end. */

@@ -79,12 +79,18 @@ export class Recording {
     this.drainRows(watermarkMs);
   }
 
-  /** Hands over every buffered row. A later arrival is clamped to the newest. */
-  drainAllRows(): void {
+  /** Hands over the rows up to the last frame of the slowest device, ending the open intervals early. */
+  drainReceivedRows(): void {
     this.drainSettledRows();
     this.channels.forEach(channel => channel.closeInterval());
-    const newestTimes = this.channels.flatMap(({ times }) => times.slice(-1));
-    this.drainRows(Math.max(...newestTimes) + 1);
+    const nextRowTimes = this.channels.map(channel => channel.getNextRowMs());
+    this.drainRows(Math.min(this.getNowMs() + 1, ...nextRowTimes));
+  }
+
+  /** No frame may follow. */
+  drainAllRows(): void {
+    this.drainReceivedRows();
+    this.drainRows(Infinity);
   }
 
   /** Directs later rows to a new session, which starts at the watermark. */

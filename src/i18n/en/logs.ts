@@ -11,7 +11,6 @@ export const logs = {
       'Less than 50 MB of storage is free. Free some space, then try again.',
     writeError: 'The log file could not be created. Try again.',
   },
-  stoppedTitle: 'Recording stopped: {{name}}',
   failure: {
     lowStorage:
       'Less than 50 MB of storage was free. Everything up to then is saved.',
@@ -26,7 +25,7 @@ export const logs = {
   continuedBody: '{{name}} reached the size limit of 1 GB.',
   event: {
     alarm: '{{title}}. {{body}}',
-    acknowledged: '{{name}}: acknowledged',
+    acknowledged: 'Acknowledged: {{name}}',
   },
   error: {
     canceled: 'Canceled.',
