@@ -33,7 +33,7 @@ export function wireLogs(
     logs,
     getThresholds: ({ id, tareOffset }) =>
       listNetThresholds(alarms.listRules(), id, tareOffset).map(
-        ({ direction, thresholdKn }) => ({ direction, thresholdKn }),
+        ({ rule, thresholdKn }) => ({ direction: rule.direction, thresholdKn }),
       ),
   });
   logAlarmEvents({ ...runtime, recorder });

@@ -1,7 +1,10 @@
-import type { ChartSegment, TimeRange } from './chart';
 import type { LogSession, LogThreshold } from './log';
 
-// A TimeRange is in the log's time. It includes `startMs` and excludes `endMs`.
+/** In the log's time. Includes `startMs` and excludes `endMs`. */
+export interface TimeRange {
+  startMs: number;
+  endMs: number;
+}
 
 export interface TaskOptions {
   /** Aborting rejects the task with a FileTaskError of code `canceled`. */
@@ -10,10 +13,19 @@ export interface TaskOptions {
   onProgress?(fraction: number): void;
 }
 
+/** One sample, or the extremes of the samples from `t` to `t + columnMs`. */
+export interface ChartPoint {
+  t: number;
+  minKn: number;
+  maxKn: number;
+  /** True when no line may join this point to the previous one. */
+  followsGap: boolean;
+}
+
 export interface ChartSeries {
   deviceId: string;
-  /** A column's point is at its center, and an empty column has none. The outer points can lie outside the requested range. */
-  segments: ChartSegment[];
+  /** In time order. An empty column has no point. The outer points can lie outside the requested range. */
+  points: ChartPoint[];
   /** Exact for samples, and accurate to one column otherwise. */
   gaps: TimeRange[];
 }

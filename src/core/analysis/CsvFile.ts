@@ -77,7 +77,10 @@ export class CsvFile {
       );
       // The first line is the header or can be partial, so the next block covers it.
       const linesIndex = block.indexOf('\n') + 1;
-      this.findLastRowInLines(block.slice(linesIndex), startOffset + linesIndex);
+      this.findLastRowInLines(
+        block.slice(linesIndex),
+        startOffset + linesIndex,
+      );
       endOffset = startOffset + (linesIndex < block.length ? linesIndex : 0);
       byteLength = MAX_READ_BYTE_LENGTH;
     }

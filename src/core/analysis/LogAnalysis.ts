@@ -66,7 +66,10 @@ export class LogAnalysis {
       let session = logs.getSession(sessionId);
       if (session?.devices.length === 0) {
         const csv = await this.openCsv(sessionId);
-        session = logs.updateSession(sessionId, await recoverSessionFields(csv));
+        session = logs.updateSession(
+          sessionId,
+          await recoverSessionFields(csv),
+        );
       }
       if (!session) {
         throw new FileTaskError('missingFile');

@@ -6,8 +6,8 @@ import type {
   OpenLog,
   TaskOptions,
   ThresholdTime,
+  TimeRange,
 } from '../../types/analysis';
-import type { TimeRange } from '../../types/chart';
 import type { LogSession } from '../../types/log';
 import type { ByteRange } from '../logs/FileReader';
 import { runFileTask } from '../logs/FileTaskError';

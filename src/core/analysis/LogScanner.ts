@@ -1,6 +1,5 @@
 import type { BinaryString } from '../../services/FileSystem';
-import type { TaskOptions } from '../../types/analysis';
-import type { TimeRange } from '../../types/chart';
+import type { TaskOptions, TimeRange } from '../../types/analysis';
 import {
   BEFORE_FIRST_ROW,
   getExitForces,

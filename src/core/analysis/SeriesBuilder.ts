@@ -1,14 +1,13 @@
-import type { ChartSeries } from '../../types/analysis';
-import type { ChartPoint, TimeRange } from '../../types/chart';
+import type { ChartPoint, ChartSeries, TimeRange } from '../../types/analysis';
 import type { DeviceSummary } from '../logs/BucketAccumulator';
 
 /** Collects one device's chart points and gaps from rows and buckets in time order. */
 export class SeriesBuilder {
-  private readonly segments: ChartPoint[][] = [];
+  private readonly points: ChartPoint[] = [];
   private readonly gaps: TimeRange[] = [];
   private gapStartMs: number | null;
   private lastPoint: ChartPoint | null = null;
-  private shouldBreakLine = true;
+  private followsGap = false;
 
   /** `columnMs` is zero for one point a sample. Columns start at its epoch multiples. */
   constructor(
@@ -48,31 +47,27 @@ export class SeriesBuilder {
 
   finishSeries(deviceId: string, endMs: number): ChartSeries {
     this.endGap(endMs);
-    return { deviceId, segments: this.segments, gaps: this.gaps };
+    return { deviceId, points: this.points, gaps: this.gaps };
   }
 
   private endGap(endMs: number): void {
     if (this.gapStartMs !== null) {
       this.gaps.push({ startMs: this.gapStartMs, endMs });
       this.gapStartMs = null;
-      this.shouldBreakLine = true;
+      this.followsGap = true;
     }
   }
 
   private addExtremes(t: number, minKn: number, maxKn: number): void {
     const { columnMs, lastPoint } = this;
-    const pointMs =
-      columnMs === 0 ? t : (Math.floor(t / columnMs) + 0.5) * columnMs;
+    const pointMs = columnMs === 0 ? t : Math.floor(t / columnMs) * columnMs;
     if (columnMs > 0 && lastPoint?.t === pointMs) {
       lastPoint.minKn = minKn < lastPoint.minKn ? minKn : lastPoint.minKn;
       lastPoint.maxKn = maxKn > lastPoint.maxKn ? maxKn : lastPoint.maxKn;
       return;
     }
-    if (this.shouldBreakLine) {
-      this.segments.push([]);
-      this.shouldBreakLine = false;
-    }
-    this.lastPoint = { t: pointMs, minKn, maxKn };
-    this.segments[this.segments.length - 1].push(this.lastPoint);
+    this.lastPoint = { t: pointMs, minKn, maxKn, followsGap: this.followsGap };
+    this.points.push(this.lastPoint);
+    this.followsGap = false;
   }
 }

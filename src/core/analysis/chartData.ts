@@ -1,5 +1,9 @@
-import type { ChartData, TaskOptions } from '../../types/analysis';
-import type { ChartSegment, TimeRange } from '../../types/chart';
+import type {
+  ChartData,
+  ChartPoint,
+  TaskOptions,
+  TimeRange,
+} from '../../types/analysis';
 import { BUCKET_DURATIONS_MS } from '../logs/summaryFormat';
 import type { LogScanner } from './LogScanner';
 import { MAX_ROW_SPACING_MS } from './samples';
@@ -53,10 +57,10 @@ export async function readChartData(
     request,
   );
   const series = builders.map((builder, index) => {
-    const { segments, ...rest } = builder.finishSeries(deviceIds[index], endMs);
+    const { points, ...rest } = builder.finishSeries(deviceIds[index], endMs);
     return {
       ...rest,
-      segments: columnMs > 0 ? segments : trimSegments(segments, range),
+      points: columnMs > 0 ? points : trimPoints(points, range),
     };
   });
   return { columnMs, series };
@@ -93,7 +97,10 @@ async function chooseResolution(
 }
 
 /** Widens to whole columns, or far enough to include the samples next to the range. */
-function widenRange({ startMs, endMs }: TimeRange, columnMs: number): TimeRange {
+function widenRange(
+  { startMs, endMs }: TimeRange,
+  columnMs: number,
+): TimeRange {
   return columnMs === 0
     ? {
         startMs: startMs - MAX_ROW_SPACING_MS,
@@ -106,17 +113,13 @@ function widenRange({ startMs, endMs }: TimeRange, columnMs: number): TimeRange 
 }
 
 /** Keeps one point beyond each end of `range`, so that the line reaches the chart's edges. */
-function trimSegments(
-  segments: readonly ChartSegment[],
+function trimPoints(
+  points: readonly ChartPoint[],
   { startMs, endMs }: TimeRange,
-): ChartSegment[] {
-  return segments
-    .map(points =>
-      points.filter(
-        (point, index) =>
-          (points[index + 1] ?? point).t >= startMs &&
-          (points[index - 1] ?? point).t < endMs,
-      ),
-    )
-    .filter(points => points.length > 0);
+): ChartPoint[] {
+  return points.filter(
+    (_, index) =>
+      (points[index + 1]?.t ?? Infinity) >= startMs &&
+      (points[index - 1]?.t ?? -Infinity) < endMs,
+  );
 }

@@ -1,4 +1,4 @@
-import type { TimeRange } from '../../types/chart';
+import type { TimeRange } from '../../types/analysis';
 import { getPeakKn } from '../logs/BucketAccumulator';
 import type { LogScanner } from './LogScanner';
 

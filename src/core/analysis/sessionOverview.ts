@@ -23,7 +23,7 @@ export async function computeSessionOverview(
       session.diskByteLength,
       csv.fileByteLength + log.getSummaryByteLength(),
     ),
-    sparkline: (peakSeries?.segments.flat() ?? []).map(({ minKn, maxKn }) =>
+    sparkline: (peakSeries?.points ?? []).map(({ minKn, maxKn }) =>
       -minKn > maxKn ? minKn : maxKn,
     ),
   };

@@ -1,5 +1,8 @@
-import type { DeviceStatistics, TaskOptions } from '../../types/analysis';
-import type { TimeRange } from '../../types/chart';
+import type {
+  DeviceStatistics,
+  TaskOptions,
+  TimeRange,
+} from '../../types/analysis';
 import {
   BucketAccumulator,
   type Bucket,

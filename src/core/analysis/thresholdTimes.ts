@@ -1,5 +1,8 @@
-import type { TaskOptions, ThresholdTime } from '../../types/analysis';
-import type { TimeRange } from '../../types/chart';
+import type {
+  TaskOptions,
+  ThresholdTime,
+  TimeRange,
+} from '../../types/analysis';
 import type { LogThreshold } from '../../types/log';
 import { BEFORE_FIRST_ROW, type Bucket } from '../logs/BucketAccumulator';
 import type { LogScanner } from './LogScanner';

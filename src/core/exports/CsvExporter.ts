@@ -1,5 +1,4 @@
-import type { TaskOptions } from '../../types/analysis';
-import type { TimeRange } from '../../types/chart';
+import type { TaskOptions, TimeRange } from '../../types/analysis';
 import type { ExportedFile } from '../../types/export';
 import { createProgressReporter } from '../analysis/createProgressReporter';
 import type { LogAnalysis } from '../analysis/LogAnalysis';

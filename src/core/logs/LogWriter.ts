@@ -2,11 +2,7 @@ import type { FileSystem } from '../../services/FileSystem';
 import type { LogEvent, LogFailureReason } from '../../types/log';
 import { ChunkEncoder, type Chunk, type RowTotals } from './ChunkEncoder';
 import { encodeEvent } from './eventFormat';
-import {
-  createLogDirectories,
-  getLogPaths,
-  type LogPaths,
-} from './logPaths';
+import { createLogDirectories, getLogPaths, type LogPaths } from './logPaths';
 import {
   hasFreeBytes,
   MIN_FREE_BYTE_COUNT,

@@ -46,7 +46,9 @@ export function logAlarmEvents({
       const target =
         devices.getDevice(event.targetId) ??
         calculations.getCalculation(event.targetId);
-      const text = translate('logs.event.acknowledged', { name: target?.name });
+      const text = translate('logs.event.acknowledged', {
+        name: target?.name ?? event.targetId,
+      });
       addEvent('acknowledgement', event, text);
     } else if (event.type === 'trigger') {
       const lastTriggerMs = lastTriggerTimesMs.get(event.rule.id) ?? -Infinity;
@@ -54,7 +56,11 @@ export function logAlarmEvents({
         lastTriggerTimesMs.set(event.rule.id, event.t);
         const { unit } = settings.getSettings();
         const { title, body } = formatAlertMessage(event.message, unit);
-        addEvent('alarm', event, translate('logs.event.alarm', { title, body }));
+        addEvent(
+          'alarm',
+          event,
+          translate('logs.event.alarm', { title, body }),
+        );
       }
     }
   });

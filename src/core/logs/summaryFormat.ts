@@ -51,7 +51,11 @@ export function encodeRecord(
   const fields = new Float64Array(values);
   const words = new Int32Array(fields.buffer);
   fields[0] = computeChecksum(words, 0, fields.length, recordIndex);
-  return Reflect.apply(String.fromCharCode, null, new Uint8Array(fields.buffer));
+  return Reflect.apply(
+    String.fromCharCode,
+    null,
+    new Uint8Array(fields.buffer),
+  );
 }
 
 interface RecordLayout {
