@@ -1,11 +1,9 @@
-import { Emitter } from '../../src/core/events/Emitter';
 import type {
   BackgroundExecution,
   ServiceStatus,
 } from '../../src/services/BackgroundExecution';
 
 export class FakeBackgroundExecution implements BackgroundExecution {
-  readonly changes = new Emitter();
   /** Null while the service is stopped. */
   serviceStatus: ServiceStatus | null = null;
   /** Rejects a start, as Android does from the background. A running service still takes updates. */
@@ -20,12 +18,10 @@ export class FakeBackgroundExecution implements BackgroundExecution {
       throw new Error('The foreground service did not start');
     }
     this.serviceStatus = status;
-    this.changes.emit();
   }
 
   async stopService(): Promise<void> {
     this.serviceStatus = null;
-    this.changes.emit();
   }
 
   beginBackgroundTask(): void {

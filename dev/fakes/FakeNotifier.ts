@@ -1,4 +1,3 @@
-import { Emitter } from '../../src/core/events/Emitter';
 import type { Clock } from '../../src/services/Clock';
 import type {
   LocalNotification,
@@ -12,7 +11,6 @@ interface ScheduledNotification {
 }
 
 export class FakeNotifier implements Notifier {
-  readonly changes = new Emitter();
   /** Every notification that `notify` posted, oldest first. */
   readonly notifications: LocalNotification[] = [];
   permission: NotificationPermission = 'granted';
@@ -51,17 +49,14 @@ export class FakeNotifier implements Notifier {
   ): Promise<void> {
     const dueAtMs = this.clock.getMonotonicMs() + delayMs;
     this.tray.set(notification.id, { notification, dueAtMs });
-    this.changes.emit();
   }
 
   async cancel(id: string): Promise<void> {
     this.tray.delete(id);
-    this.changes.emit();
   }
 
   setPermission(permission: NotificationPermission): void {
     this.permission = permission;
-    this.changes.emit();
   }
 
   /** What the user sees now. A scheduled notification appears even while the app is suspended. */

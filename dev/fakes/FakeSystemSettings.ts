@@ -1,11 +1,9 @@
-import { Emitter } from '../../src/core/events/Emitter';
 import type { SystemSettings } from '../../src/services/SystemSettings';
 
 type SettingsPage =
   'app' | 'bluetooth' | 'location' | 'notifications' | 'batteryOptimization';
 
 export class FakeSystemSettings implements SystemSettings {
-  readonly changes = new Emitter();
   /** Oldest first. */
   readonly openedPages: SettingsPage[] = [];
   isBatteryOptimized = false;
@@ -36,6 +34,5 @@ export class FakeSystemSettings implements SystemSettings {
 
   private openPage(page: SettingsPage): void {
     this.openedPages.push(page);
-    this.changes.emit();
   }
 }

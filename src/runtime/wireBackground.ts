@@ -1,20 +1,69 @@
+import {
+  formatServiceStatus,
+  isMonitoring,
+  summarizeActivity,
+} from '../core/background/activity';
+import { ForegroundService } from '../core/background/ForegroundService';
+import { SuspensionWatchdog } from '../core/background/SuspensionWatchdog';
 import type { Foundation } from './createFoundation';
-import type { DevicesFeature } from './wireDevices';
-import type { CalculationsFeature } from './wireCalculations';
 import type { AlarmsFeature } from './wireAlarms';
+import type { DevicesFeature } from './wireDevices';
 import type { LogsFeature } from './wireLogs';
 import type { RepeaterFeature } from './wireRepeater';
 
-export type BackgroundFeature = object;
+type Dependencies = Foundation &
+  DevicesFeature &
+  AlarmsFeature &
+  LogsFeature &
+  RepeaterFeature;
 
-export function wireBackground(
-  runtime: Foundation &
-    DevicesFeature &
-    CalculationsFeature &
-    AlarmsFeature &
-    LogsFeature &
-    RepeaterFeature,
-): BackgroundFeature {
-  void runtime;
-  return {};
+export interface BackgroundFeature {
+  foregroundService: ForegroundService;
+}
+
+/** Keeps the process running while something is monitored, and lets it rest otherwise. */
+export function wireBackground(runtime: Dependencies): BackgroundFeature {
+  const { services, scheduler, devices, bleLink, repeater } = runtime;
+  const { alerts, alertHistory } = runtime;
+  const foregroundService = new ForegroundService(runtime);
+  const watchdog =
+    services.platform === 'ios' ? new SuspensionWatchdog(runtime) : null;
+
+  const followActivity = (): void => {
+    const activity = summarizeActivity(
+      devices.listDevices(),
+      false,
+      repeater.store.getState().mode,
+    );
+    const isActive = isMonitoring(activity);
+    const isForeground = services.appLifecycle.isForeground();
+    if (watchdog) {
+      watchdog.setArmed(isActive && !isForeground);
+    } else {
+      foregroundService.setStatus(
+        isActive ? formatServiceStatus(activity) : null,
+      );
+    }
+    scheduler.setRunning(isForeground || isActive || alerts.isRepeating());
+  };
+  const flushRecords = (): void => {
+    alertHistory.flush();
+  };
+
+  devices.store.subscribe(followActivity);
+  repeater.store.subscribe((state, previous) => {
+    if (state.mode !== previous.mode) {
+      followActivity();
+    }
+  });
+  services.appLifecycle.onChange(() => {
+    followActivity();
+    flushRecords();
+  });
+  bleLink.unexpectedDisconnects.subscribe(() => {
+    watchdog?.extendExecution();
+    flushRecords();
+  });
+  followActivity();
+  return { foregroundService };
 }

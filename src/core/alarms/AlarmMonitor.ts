@@ -112,16 +112,19 @@ export class AlarmMonitor {
       thresholdKn: rule.threshold,
       basis: isTared ? rule.basis : null,
     };
-    alerts.raise({
-      key: id,
-      kind: 'alarm',
-      targetId,
-      message,
-      sound: rule.sound,
-      vibrate,
-      notify,
-      repeat,
-    });
+    alerts.raise(
+      {
+        key: id,
+        kind: 'alarm',
+        targetId,
+        message,
+        sound: rule.sound,
+        vibrate,
+        notify,
+        repeat,
+      },
+      t,
+    );
     alarms.store.setState(({ ruleStates, triggerCounts }) => ({
       ruleStates: { ...ruleStates, [id]: 'triggered' },
       triggerCounts: {
@@ -141,7 +144,7 @@ export class AlarmMonitor {
 
   private rearmRule(latch: Latch, t: number, forceKn: number): void {
     const { rule } = latch;
-    this.releaseLatch(latch);
+    this.releaseLatch(latch, t);
     this.dependencies.alarms.events.emit({
       type: 'rearm',
       targetId: rule.targetId,
@@ -151,11 +154,11 @@ export class AlarmMonitor {
     });
   }
 
-  private releaseLatch(latch: Latch): void {
+  private releaseLatch(latch: Latch, t?: number): void {
     if (latch.isLatched) {
       this.reportExtreme(latch);
       latch.isLatched = false;
-      this.dependencies.alerts.resolve(latch.rule.id);
+      this.dependencies.alerts.resolve(latch.rule.id, t);
       this.setRuleState(latch.rule.id, 'idle');
     }
   }

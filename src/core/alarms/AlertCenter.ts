@@ -8,7 +8,7 @@ import type { AlertHistory } from './AlertHistory';
 import type { AlertRequest } from './AlertRequest';
 import { chooseExtremeKn, summarizeAlerts } from './alertSummary';
 
-export const REPEAT_INTERVAL_MS = 5000;
+const REPEAT_INTERVAL_MS = 5000;
 const DURATION_UPDATE_INTERVAL_MS = 1000;
 
 /**
@@ -63,36 +63,39 @@ export class AlertCenter {
     alertHistory.store.subscribe(() => this.publishAlerts());
   }
 
-  /** Starts a condition that lasts until `resolve`. Its banner stays until `acknowledge`. */
-  raise(request: AlertRequest): void {
-    const nowMs = this.dependencies.clock.getMonotonicMs();
-    this.resolve(request.key);
+  /**
+   * Starts a condition that lasts until `resolve`. Its banner stays until
+   * `acknowledge`. For a frame, pass its timestamp as `atMs`: frames arrive in batches.
+   */
+  raise(request: AlertRequest, atMs = this.getNowMs()): void {
+    this.resolve(request.key, atMs);
     const previous = this.episodes.get(request.key);
     const windowMs = GROUPING_WINDOWS_MS[request.kind];
-    if (previous && nowMs - (previous.endedAtMs ?? nowMs) < windowMs) {
+    if (previous && atMs - (previous.endedAtMs ?? atMs) < windowMs) {
       previous.request = request;
       previous.endedAtMs = null;
       previous.occurrenceCount++;
       previous.isSignalPending = true;
-      this.signalIfDue(previous, nowMs);
+      this.signalIfDue(previous, this.getNowMs());
       this.saveEpisode(previous);
     } else {
       this.dependencies.channels.signal(request);
-      this.startEpisode(request, nowMs);
+      this.startEpisode(request, atMs);
     }
   }
 
   /** For an event without a duration, such as a result. */
   raiseMomentary(request: AlertRequest): void {
-    this.raise(request);
-    this.resolve(request.key);
+    const nowMs = this.getNowMs();
+    this.raise(request, nowMs);
+    this.resolve(request.key, nowMs);
   }
 
   /** Ends the condition. Does nothing unless `key` is ongoing. */
-  resolve(key: string): void {
+  resolve(key: string, atMs = this.getNowMs()): void {
     const episode = this.episodes.get(key);
     if (episode?.endedAtMs === null) {
-      episode.endedAtMs = this.dependencies.clock.getMonotonicMs();
+      episode.endedAtMs = atMs;
       this.saveEpisode(episode);
       this.removeIfFinished(episode);
     }
@@ -146,7 +149,7 @@ export class AlertCenter {
     );
   }
 
-  private startEpisode(request: AlertRequest, nowMs: number): void {
+  private startEpisode(request: AlertRequest, startedAtMs: number): void {
     const { alertHistory, clock } = this.dependencies;
     const { key, kind, message } = request;
     const extremeKn = 'forceKn' in message ? message.forceKn : null;
@@ -164,12 +167,12 @@ export class AlertCenter {
     this.episodes.set(key, {
       request,
       entryId: entry.id,
-      startedAtMs: nowMs,
+      startedAtMs,
       endedAtMs: null,
       occurrenceCount: 1,
       extremeKn,
       isAcknowledged: false,
-      signaledAtMs: nowMs,
+      signaledAtMs: this.getNowMs(),
       isSignalPending: false,
     });
   }
@@ -191,11 +194,10 @@ export class AlertCenter {
   }
 
   private saveEpisode(episode: Episode): void {
-    const { alertHistory, clock } = this.dependencies;
     const { endedAtMs, startedAtMs, occurrenceCount, extremeKn } = episode;
-    alertHistory.updateEntry(episode.entryId, {
+    this.dependencies.alertHistory.updateEntry(episode.entryId, {
       message: episode.request.message,
-      durationMs: (endedAtMs ?? clock.getMonotonicMs()) - startedAtMs,
+      durationMs: (endedAtMs ?? this.getNowMs()) - startedAtMs,
       status: endedAtMs === null ? 'ongoing' : 'ended',
       occurrenceCount,
       extremeKn,
@@ -206,6 +208,10 @@ export class AlertCenter {
     if (episode.isAcknowledged && episode.endedAtMs !== null) {
       this.episodes.delete(episode.request.key);
     }
+  }
+
+  private getNowMs(): number {
+    return this.dependencies.clock.getMonotonicMs();
   }
 
   private publishAlerts(): void {

@@ -95,3 +95,10 @@ export function parseRuleSettings(settings: RuleSettings): RuleSettings {
   }
   return ruleSettingsSchema.parse(settings);
 }
+
+export function isPastThreshold(
+  { direction, threshold }: RuleLimit,
+  forceKn: number,
+): boolean {
+  return direction === 'above' ? forceKn > threshold : forceKn < threshold;
+}

@@ -1,15 +1,32 @@
 import { translate } from '../../i18n';
 import type { ServiceStatus } from '../../services/BackgroundExecution';
 import type { RepeaterMode } from '../../store/repeaterStore';
+import type { Device } from '../../types/device';
 
 /** What the app is doing that must continue in the background. */
-export interface Activity {
+interface Activity {
   /** The devices that are connected, connecting or lost. */
   deviceCount: number;
   lostCount: number;
   simulatedCount: number;
   isRecording: boolean;
   repeaterMode: RepeaterMode;
+}
+
+export function summarizeActivity(
+  slotDevices: readonly Device[],
+  isRecording: boolean,
+  repeaterMode: RepeaterMode,
+): Activity {
+  const devices = slotDevices.filter(({ state }) => state !== 'disconnected');
+  return {
+    deviceCount: devices.length,
+    lostCount: devices.filter(({ state }) => state === 'lost').length,
+    simulatedCount: devices.filter(({ transport }) => transport === 'sim')
+      .length,
+    isRecording,
+    repeaterMode,
+  };
 }
 
 export function isMonitoring(activity: Activity): boolean {

@@ -1,4 +1,7 @@
+import { alarmScreens } from './alarmScreens';
+
 export const alarms = {
+  ...alarmScreens,
   simulatedTarget: '{{name}} (SIM)',
   limit: { above: 'Above {{force}}', below: 'Below {{force}}' },
   forceWithBasis: {
