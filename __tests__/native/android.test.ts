@@ -178,3 +178,9 @@ it('defines every resource that an XML file refers to', () => {
 
   expect(definedNames).toEqual(expect.arrayContaining(referencedNames));
 });
+
+it('takes its version from app.json', () => {
+  expect(findInSources('android', '.gradle', /versionName = (.+)/g)).toEqual([
+    'appJson.version',
+  ]);
+});

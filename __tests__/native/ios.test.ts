@@ -1,6 +1,5 @@
 import { existsSync } from 'node:fs';
 import appJson from '../../app.json';
-import packageJson from '../../package.json';
 import { listProjectFiles, resolveProjectPath } from '../../scripts/project';
 import { findInSources, readPlist, readXcodeProject } from './nativeProjects';
 
@@ -31,9 +30,9 @@ describe('the Xcode project', () => {
     },
   );
 
-  it('has the version in package.json', () => {
+  it('has the version in app.json', () => {
     expect(listSettingValues(project, 'MARKETING_VERSION')).toEqual([
-      packageJson.version,
+      appJson.version,
     ]);
   });
 });
