@@ -15,6 +15,7 @@ async function pickOption(title, index) {
   await runInAct(() =>
     fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', '', index),
   );
+  await press('Done');
 }
 
 test('the unit survives a restart', async () => {
