@@ -10,11 +10,6 @@ export function areRangesEqual(first: TimeRange, second: TimeRange): boolean {
   return first.startMs === second.startMs && first.endMs === second.endMs;
 }
 
-/** The shortest viewport: a few samples at the log's rate. */
-export function getMinDurationMs(sampleRateHz: number): number {
-  return Math.max(20, Math.round(8000 / sampleRateHz));
-}
-
 export interface ViewportLimits {
   bounds: TimeRange;
   minDurationMs: number;

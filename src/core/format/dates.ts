@@ -2,6 +2,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { translate } from '../../i18n';
+import type { TimeRange } from '../../types/analysis';
 
 // Every function formats in the phone's time zone.
 
@@ -19,6 +20,11 @@ export type TimePrecision = keyof typeof TIME_PATTERNS;
 /** `10 Jan 2027` */
 export function formatDate(timestamp: Timestamp): string {
   return format(timestamp, 'd MMM yyyy');
+}
+
+/** `Sunday 10 January 2027` */
+export function formatLongDate(timestamp: Timestamp): string {
+  return format(timestamp, 'EEEE d MMMM yyyy');
 }
 
 /** `14:02`, `14:02:51` or `14:02:51.350` */
@@ -45,9 +51,14 @@ export function formatDayHeading(timestamp: Timestamp, nowMs: number): string {
     case 1:
       return translate('chart.yesterday');
     default:
-      return format(
-        timestamp,
-        isSameYear(timestamp, nowMs) ? 'EEEE d MMMM' : 'EEEE d MMMM yyyy',
-      );
+      return isSameYear(timestamp, nowMs)
+        ? format(timestamp, 'EEEE d MMMM')
+        : formatLongDate(timestamp);
   }
+}
+
+/** `14:02:10 – 14:14:51`, to the millisecond when the range is shorter than 10 s. */
+export function formatTimeRange({ startMs, endMs }: TimeRange): string {
+  const precision = endMs - startMs < 10_000 ? 'milliseconds' : 'seconds';
+  return `${formatTime(startMs, precision)} – ${formatTime(endMs, precision)}`;
 }

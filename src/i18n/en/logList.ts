@@ -27,8 +27,7 @@ export const logList = {
   recording: {
     title: 'Recording {{names}}',
     deviceCount: '{{count}} devices',
-    open: 'Open the recording',
-    openAll: 'Open the recordings',
+    open: 'Opens the recording',
     stop: 'Stop',
     stopFor: 'Stop recording {{names}}',
     addNote: 'Add note',

@@ -1,0 +1,92 @@
+import { useRef } from 'react';
+import {
+  useCompetingGestures,
+  usePanGesture,
+  usePinchGesture,
+  useSimultaneousGestures,
+  useTapGesture,
+  type ComposedGesture,
+} from 'react-native-gesture-handler';
+import type { ChartView } from '../../core/chart/ChartView';
+import {
+  createViewport,
+  getDurationMs,
+  getTimeAt,
+} from '../../core/chart/viewport';
+import type { Rectangle } from '../../types/chart';
+
+/** Leaves a vertical drag to the scroll view. */
+export const HORIZONTAL_PAN = {
+  runOnJS: true,
+  maxPointers: 1,
+  activeOffsetX: [-8, 8] as [number, number],
+  failOffsetY: [-12, 12] as [number, number],
+};
+
+const HOLD_DURATION_MS = 250;
+/** A finger cannot hit a spike one point wide, so the cursor snaps to a peak this near. */
+const SNAP_DISTANCE = 2;
+
+/** Pinch to zoom, drag to pan, and tap or hold for the cursor. */
+export function useChartGesture(
+  view: ChartView,
+  plot: Rectangle,
+): ComposedGesture {
+  const grabRef = useRef({ anchorMs: 0, durationMs: 1 });
+  const getRatio = (x: number): number => (x - plot.x) / plot.width;
+
+  const grabTime = (x: number): void => {
+    const viewport = view.getViewport();
+    grabRef.current = {
+      anchorMs: getTimeAt(viewport, getRatio(x)),
+      durationMs: getDurationMs(viewport),
+    };
+  };
+  /** Keeps the grabbed time under `x`. */
+  const dragTime = (x: number, scale: number): void => {
+    const { anchorMs, durationMs } = grabRef.current;
+    view.setViewport(
+      createViewport(anchorMs, getRatio(x), durationMs / scale, view.limits),
+    );
+  };
+  const placeCursor = ({ x }: { x: number }): void =>
+    view.placeCursor(getRatio(x), SNAP_DISTANCE / plot.width);
+
+  const pinch = usePinchGesture({
+    testID: 'chart-pinch',
+    runOnJS: true,
+    onActivate: ({ focalX }) => grabTime(focalX),
+    onUpdate: ({ focalX, scale, numberOfPointers }) => {
+      // The focal point jumps to the remaining finger when the other lifts.
+      if (numberOfPointers > 1) {
+        dragTime(focalX, scale);
+      }
+    },
+  });
+  const pan = usePanGesture({
+    ...HORIZONTAL_PAN,
+    testID: 'chart-pan',
+    // The back swipe starts over the force labels.
+    hitSlop: { left: -plot.x },
+    onActivate: ({ x }) => grabTime(x),
+    onUpdate: ({ x, numberOfPointers }) => {
+      if (numberOfPointers === 1) {
+        dragTime(x, 1);
+      }
+    },
+  });
+  const hold = usePanGesture({
+    testID: 'chart-hold',
+    runOnJS: true,
+    maxPointers: 1,
+    activateAfterLongPress: HOLD_DURATION_MS,
+    onActivate: placeCursor,
+    onUpdate: placeCursor,
+  });
+  const tap = useTapGesture({
+    runOnJS: true,
+    maxDistance: 8,
+    onActivate: placeCursor,
+  });
+  return useSimultaneousGestures(pinch, useCompetingGestures(pan, hold, tap));
+}

@@ -1,0 +1,64 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Notice } from '../../components/Notice';
+import { PillButton } from '../../components/PillButton';
+import { TextField } from '../../components/TextField';
+import { logDetailsSchema } from '../../core/logs/logSchemas';
+import { useRuntime } from '../../hooks/useRuntime';
+import type { LogSession } from '../../types/log';
+
+interface LogDetailsFormProps {
+  session: LogSession;
+  onClose(): void;
+}
+
+export function LogDetailsForm({
+  session: { id, name, description },
+  onClose,
+}: LogDetailsFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { logs } = useRuntime();
+  const { control, handleSubmit, setError, formState } = useForm({
+    defaultValues: { name, description },
+    resolver: zodResolver(logDetailsSchema),
+  });
+  const submit = handleSubmit(details => {
+    if (logs.updateDetails(id, details)) {
+      onClose();
+    } else {
+      setError('root', { type: 'save' });
+    }
+  });
+  return (
+    <>
+      <TextField
+        control={control}
+        name="name"
+        label={t('common.name')}
+        autoFocus
+        selectTextOnFocus
+        onSubmitEditing={() => void submit()}
+      />
+      <TextField
+        control={control}
+        name="description"
+        label={t('logList.details.description')}
+        multiline
+      />
+      {formState.errors.root && (
+        <Notice tone="danger" message={t('logList.details.failed')} />
+      )}
+      <ButtonRow>
+        <PillButton
+          label={t('common.cancel')}
+          variant="secondary"
+          onPress={onClose}
+        />
+        <PillButton label={t('common.save')} onPress={submit} />
+      </ButtonRow>
+    </>
+  );
+}
