@@ -74,7 +74,7 @@ export function EventList({
       />
       {eventCount >= MIN_EVENT_COUNT_FOR_FILTER && (
         <ListCardRow isLast={false}>
-          <PillSelector
+          <PillSelector<Filter>
             accessibilityLabel={t('logDetail.events.filter')}
             options={FILTERS.map(value => ({
               value,

@@ -46,7 +46,7 @@ export const EventRow = memo(function EventRow({
     <Row
       title={
         event.type === 'gap'
-          ? t('logDetail.events.gap', { name: device?.name })
+          ? t('logDetail.events.gap', { name: device?.name ?? event.deviceId })
           : event.text
       }
       subtitle={details.join(' · ')}

@@ -37,14 +37,16 @@ export function StatisticsCard({
   const times = figures.thresholdTimes;
   const openEditor = (): void => setIsEditing(true);
   const closeEditor = (): void => setIsEditing(false);
+  const rateHz = analysis.log.session.sampleRateHz;
   const notes = [
     device.tareKn !== 0 &&
       t('logDetail.statistics.tare', {
         force: formatForceWithUnit(device.tareKn, unit),
       }),
     device.isDecimated &&
+      rateHz !== null &&
       t('logDetail.statistics.decimated', {
-        rateHz: analysis.log.session.sampleRateHz,
+        rateHz,
       }),
   ].filter(Boolean);
 

@@ -44,7 +44,7 @@ export function ThresholdForm({
   );
   return (
     <>
-      <PillSelector
+      <PillSelector<LogThreshold['direction']>
         accessibilityLabel={t('logDetail.threshold.direction')}
         options={DIRECTIONS.map(value => ({
           value,

@@ -109,20 +109,17 @@ export const LogRow = memo(function LogRow({
 });
 
 function LogSparkline({
-  session: { sparkline, devices },
+  session: { sparkline, peakSlot },
 }: Pick<LogRowProps, 'session'>): ReactElement | null {
   const { colors } = useTheme();
-  if (sparkline === null || sparkline.length < 2) {
+  if (sparkline === null || peakSlot === null || sparkline.length < 2) {
     return null;
   }
-  // The line of several devices is the largest of their forces, so it has no slot's color.
-  const colorRole =
-    devices.length === 1 ? getSlotColorRole(devices[0].slot) : 'accent';
   return (
     <Sparkline
       segments={[sparkline.map((kn, t) => ({ t, minKn: kn, maxKn: kn }))]}
       timeRange={{ startMs: 0, endMs: sparkline.length - 1 }}
-      color={colors[colorRole]}
+      color={colors[getSlotColorRole(peakSlot)]}
       height={34}
     />
   );
