@@ -8,6 +8,7 @@ const SIZES = {
   medium: { fontSize: 20, unitFontSize: 12 },
   large: { fontSize: 28, unitFontSize: 13 },
   tile: { fontSize: 46, unitFontSize: 13 },
+  compactHero: { fontSize: 76, unitFontSize: 17 },
   hero: { fontSize: 112, unitFontSize: 20 },
 } as const;
 

@@ -17,7 +17,7 @@ interface PromptFormProps<Value> {
   unit?: string;
   submitLabel?: string;
   /** The caller closes the dialog in both handlers. Left open, it keeps the text. */
-  onSubmit(value: Value): void;
+  onSubmit(value: Value): unknown;
   onCancel(): void;
 }
 
@@ -57,7 +57,7 @@ function PromptForm<Value>({
   onCancel,
 }: PromptFormProps<Value>): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     defaultValues: { text: initialText },
     resolver: zodResolver(z.object({ text: schema })),
   });
@@ -80,7 +80,11 @@ function PromptForm<Value>({
           variant="secondary"
           onPress={onCancel}
         />
-        <PillButton label={submitLabel ?? t('common.save')} onPress={submit} />
+        <PillButton
+          label={submitLabel ?? t('common.save')}
+          isLoading={formState.isSubmitting}
+          onPress={submit}
+        />
       </ButtonRow>
     </>
   );

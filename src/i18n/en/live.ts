@@ -8,7 +8,7 @@ export const live = {
   },
   changeUnit: 'Unit: {{unit}}. Change to {{nextUnit}}',
   recordAll: 'Record all',
-  stopAll: 'Stop all logs',
+  stopAll: 'Stop all',
   empty: {
     title: 'No devices connected',
     message:
@@ -49,6 +49,5 @@ export const live = {
     stopSharedMessage:
       'This log also holds other devices. It stops for all of them.',
     stop: 'Stop',
-    keepRecording: 'Keep recording',
   },
 } as const;
