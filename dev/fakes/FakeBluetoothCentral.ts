@@ -14,7 +14,8 @@ import type { Unsubscribe } from '../../src/types/Unsubscribe';
 import { FakeLineScale } from './FakeLineScale';
 import { FakePeripheral } from './FakePeripheral';
 
-const ANDROID_CONNECT_TIMEOUT_MS = 10_000;
+/** The adapter's timeout, plus native latency. */
+const ANDROID_CONNECT_TIMEOUT_MS = 5100;
 const ANDROID_SCAN_LIMIT = { startCount: 5, windowMs: 30_000 };
 
 /** A radio with fake cells around it. It follows the rules of `platform`, and never calls back synchronously. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { RecordDefinition } from './RecordDefinition';
 
 export const SIMULATOR_IDS = ['sim-1', 'sim-2', 'sim-3', 'sim-4'];
-export const WAVEFORMS = ['sine', 'rampAndHold', 'drop'] as const;
+const WAVEFORMS = ['sine', 'rampAndHold', 'drop'] as const;
 export const SIMULATION_PRESETS = ['steady', ...WAVEFORMS] as const;
 export const SIMULATION_RATES_HZ = [10, 40] as const;
 

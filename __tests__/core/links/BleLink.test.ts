@@ -153,6 +153,15 @@ test('on iOS a disconnect leaves an attempt pending before any tick', async () =
   ).not.toBeNull();
 });
 
+test('on Android a retry that falls due during an attempt follows its timeout at once', async () => {
+  const { runtime, clock, bluetooth } = createContext();
+  const peripheral = bluetooth.addCell(IDENTITY.id);
+  peripheral.isInRange = false;
+  runtime.devices.connect(IDENTITY);
+  await clock.advanceAsync(11_000);
+  expect(peripheral.attemptCount).toBe(3);
+});
+
 test('only a disconnect that the user did not ask for is reported', async () => {
   const context = createContext();
   const [first, second] = [

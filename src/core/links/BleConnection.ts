@@ -25,22 +25,23 @@ export class BleConnection {
   isRequested = false;
   private peripheral: PeripheralConnection | null = null;
   private isClosing = false;
+  /** True when a retry fell due during the pending attempt. */
+  private isRetryDue = false;
 
   constructor(private readonly options: Options) {
     this.driver = new LineScaleDriver({ ...options, rateHz: 40 });
   }
 
-  /** Does nothing while an attempt is pending or frames arrive. */
+  /** Starts no second attempt while one is pending or frames arrive. */
   ensureOpen(): void {
     if (!this.isRequested || this.isClosing || !this.options.isBluetoothOn()) {
       return;
     }
     if (this.peripheral === null) {
       this.open();
-    } else if (
-      this.driver.isOpen() &&
-      this.driver.getSilenceMs() >= REOPEN_AFTER_SILENCE_MS
-    ) {
+    } else if (!this.driver.isOpen()) {
+      this.isRetryDue = true;
+    } else if (this.driver.getSilenceMs() >= REOPEN_AFTER_SILENCE_MS) {
       void this.close();
     }
   }
@@ -78,6 +79,7 @@ export class BleConnection {
       },
     });
     this.peripheral = peripheral;
+    this.isRetryDue = false;
     peripheral.opened.then(
       () => {
         if (this.peripheral === peripheral) {
@@ -88,6 +90,9 @@ export class BleConnection {
       () => {
         if (this.peripheral === peripheral) {
           this.detachPeripheral();
+          if (this.isRetryDue) {
+            this.ensureOpen();
+          }
         }
       },
     );

@@ -49,13 +49,15 @@ export class WifiLink implements LoadCellLink {
     return getWifiIdentity(cell);
   }
 
-  /** The cell must be disconnected. */
-  removeCell(id: string): void {
-    if (this.dependencies.records.remove(WIFI_CELL_RECORD, id)) {
+  /** The cell must be disconnected. Returns false when the storage failed. */
+  removeCell(id: string): boolean {
+    const isRemoved = this.dependencies.records.remove(WIFI_CELL_RECORD, id);
+    if (isRemoved) {
       this.store.setState(({ cells }) => ({
         cells: cells.filter(cell => cell.id !== id),
       }));
     }
+    return isRemoved;
   }
 
   connect(id: string): void {

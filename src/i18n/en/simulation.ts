@@ -1,1 +1,40 @@
-export const simulation = {} as const;
+export const simulation = {
+  title: 'Simulation',
+  toggleHint: 'Try every screen without a load cell',
+  parameters: 'Simulation parameters',
+  deviceCount_one: '{{count}} simulated device',
+  deviceCount_other: '{{count}} simulated devices',
+  countLabel: 'Number of devices',
+  chooseDevice: 'Device to edit',
+  force: 'Force',
+  preset: 'Preset',
+  presets: {
+    steady: 'Steady',
+    sine: 'Sine',
+    rampAndHold: 'Ramp and hold',
+    drop: 'Drop',
+  },
+  presetHints: {
+    steady: 'Holds the base force. Changes apply at once.',
+    sine: 'Swings around the base force. Changes apply at once.',
+    rampAndHold:
+      'Rises from the base by the amplitude in one period, then holds. Tap the preset to start again.',
+    drop: 'Once a period, goes slack and is caught with a shock of the amplitude above the base.',
+  },
+  fields: {
+    baseKn: 'Base',
+    amplitudeKn: 'Amplitude',
+    periodSeconds: 'Period',
+    noiseKn: 'Noise',
+    spikeKn: 'Spike height',
+    spikeIntervalSeconds: 'Spike about every',
+    initialBatteryPct: 'Battery starts at',
+    minutesPerBatteryPct: 'Loses 1% every',
+  },
+  units: { seconds: 's', minutes: 'min', percent: '%' },
+  signalAndBattery: 'Signal and battery',
+  dropSignal: 'Drop the signal',
+  dropSignalHint: 'The device is lost after 3 seconds',
+  rate: 'Rate',
+  rateOption: '{{rateHz}} Hz',
+} as const;

@@ -1,7 +1,6 @@
-import {
-  SIMULATION_PRESETS,
-  type SimulationParameters,
-  type SimulationPreset,
+import type {
+  SimulationParameters,
+  SimulationPreset,
 } from '../../../types/simulation';
 
 /** A preset sets the shape of the force. It keeps the base, battery, rate and signal switch. */
@@ -35,17 +34,14 @@ export function getDefaultParameters(index: number): SimulationParameters {
   };
 }
 
-/** Returns undefined when the shape was edited away from every preset. */
-export function findPreset(
-  parameters: SimulationParameters,
-): SimulationPreset | undefined {
-  return SIMULATION_PRESETS.find(name => {
-    const { waveform, amplitudeKn, noiseKn, spikeKn } = PRESETS[name];
-    return (
-      parameters.waveform === waveform &&
-      parameters.amplitudeKn === amplitudeKn &&
-      parameters.noiseKn === noiseKn &&
-      parameters.spikeKn === spikeKn
-    );
-  });
+/** The preset from which `parameters` derive, also after their values were edited. */
+export function getPreset({
+  waveform,
+  amplitudeKn,
+  noiseKn,
+  spikeKn,
+}: SimulationParameters): SimulationPreset {
+  return waveform === 'sine' && amplitudeKn + noiseKn + spikeKn === 0
+    ? 'steady'
+    : waveform;
 }

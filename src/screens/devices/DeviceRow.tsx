@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { SimBadge } from '../../components/Badge';
+import { ForceValue } from '../../components/ForceValue';
+import { Row, type RowProps } from '../../components/Row';
+import { SlotBadge } from '../../components/SlotBadge';
+import { getAlarmStatus } from '../../core/alarms/alarmStatus';
+import { useContentSize } from '../../hooks/useContentSize';
+import { useLiveValue } from '../../hooks/useLiveValue';
+import { useRuntime } from '../../hooks/useRuntime';
+import { useSetting } from '../../hooks/useSetting';
+import type { Device } from '../../types/device';
+import { DeviceStatus } from './DeviceStatus';
+
+/** The share of the screen's width that the force may take from the name. */
+const FORCE_WIDTH_FRACTION = 0.26;
+
+interface DeviceRowProps extends Pick<RowProps, 'onPress' | 'trailing'> {
+  device: Device;
+}
+
+/** A device in its slot, with its state and live force. */
+export function DeviceRow({
+  device,
+  ...rowProps
+}: DeviceRowProps): ReactElement {
+  const { t } = useTranslation();
+  const isInAlarm = useStore(useRuntime().alarms.store, state => {
+    const { level } = getAlarmStatus(state, device.id);
+    return level === 'triggered' || level === 'acknowledged';
+  });
+  const isLost = device.state === 'lost' || device.state === 'disconnected';
+  return (
+    <Row
+      title={device.name}
+      accessibilityLabel={t('devices.slots.open', { name: device.name })}
+      leading={
+        <SlotBadge slot={device.slot} variant={isLost ? 'lost' : undefined} />
+      }
+      badge={device.transport === 'sim' && <SimBadge />}
+      subtitle={<DeviceStatus device={device} isInAlarm={isInAlarm} />}
+      value={<LiveForce deviceId={device.id} isInAlarm={isInAlarm} />}
+      {...rowProps}
+    />
+  );
+}
+
+interface LiveForceProps {
+  deviceId: string;
+  isInAlarm: boolean;
+}
+
+function LiveForce({ deviceId, isInAlarm }: LiveForceProps): ReactElement {
+  const value = useLiveValue(deviceId);
+  return (
+    <ForceValue
+      forceKn={value?.lastValue ?? null}
+      freshness={value?.freshness}
+      isLowerBound={value?.isOverloaded}
+      unit={useSetting('unit')}
+      color={isInAlarm || value?.isOverloaded ? 'danger' : 'text'}
+      maxWidth={useContentSize().width * FORCE_WIDTH_FRACTION}
+    />
+  );
+}
