@@ -5,6 +5,7 @@ import {
 } from '../core/background/activity';
 import { ForegroundService } from '../core/background/ForegroundService';
 import { SuspensionWatchdog } from '../core/background/SuspensionWatchdog';
+import { translate } from '../i18n';
 import type { Foundation } from './createFoundation';
 import type { AlarmsFeature } from './wireAlarms';
 import type { DevicesFeature } from './wireDevices';
@@ -24,7 +25,7 @@ export interface BackgroundFeature {
 /** Keeps the process running while something is monitored, and lets it rest otherwise. */
 export function wireBackground(runtime: Dependencies): BackgroundFeature {
   const { services, scheduler, devices, bleLink, repeater } = runtime;
-  const { alerts, alertHistory } = runtime;
+  const { alerts, alertHistory, recorder } = runtime;
   const foregroundService = new ForegroundService(runtime);
   const watchdog =
     services.platform === 'ios' ? new SuspensionWatchdog(runtime) : null;
@@ -32,7 +33,7 @@ export function wireBackground(runtime: Dependencies): BackgroundFeature {
   const followActivity = (): void => {
     const activity = summarizeActivity(
       devices.listDevices(),
-      false,
+      recorder.store.getState().sessionIds.length > 0,
       repeater.store.getState().mode,
     );
     const isActive = isMonitoring(activity);
@@ -48,9 +49,15 @@ export function wireBackground(runtime: Dependencies): BackgroundFeature {
   };
   const flushRecords = (): void => {
     alertHistory.flush();
+    void recorder.flush();
   };
 
   devices.store.subscribe(followActivity);
+  recorder.store.subscribe((state, previous) => {
+    if (state.sessionIds !== previous.sessionIds) {
+      followActivity();
+    }
+  });
   repeater.store.subscribe((state, previous) => {
     if (state.mode !== previous.mode) {
       followActivity();
@@ -65,5 +72,31 @@ export function wireBackground(runtime: Dependencies): BackgroundFeature {
     flushRecords();
   });
   followActivity();
+  wireLogAlerts(runtime);
   return { foregroundService };
+}
+
+/** A log gets the fault alerts of a rule, and its failure reaches a phone in a pocket. */
+function wireLogAlerts(runtime: Dependencies): void {
+  const { alerts, faults, notificationAccess, recorder } = runtime;
+  recorder.store.subscribe(({ sessionIds, sessionIdByDeviceId }, previous) => {
+    if (sessionIdByDeviceId !== previous.sessionIdByDeviceId) {
+      faults.setRecordingDevices(Object.keys(sessionIdByDeviceId));
+    }
+    if (sessionIds.length > previous.sessionIds.length) {
+      void notificationAccess.requestIfNeeded();
+    }
+  });
+  recorder.ends.subscribe(({ session: { id, name, failureReason } }) => {
+    if (failureReason !== null) {
+      alerts.raiseMomentary({
+        key: `logFailed/${id}`,
+        kind: 'fault',
+        message: {
+          title: translate('background.logFailed', { name }),
+          body: translate(`logs.failure.${failureReason}`),
+        },
+      });
+    }
+  });
 }
