@@ -43,15 +43,11 @@ export class ChartView {
     this.store.setState({ viewport: isWhole ? null : viewport });
   }
 
-  /** A `scale` above 1 zooms in: around the cursor while it is in view, and otherwise around the center. */
-  zoomBy(scale: number): void {
+  /** A `scale` above 1 zooms in: around `anchorMs` while it is in view, and otherwise around the center. */
+  zoomBy(scale: number, anchorMs = -Infinity): void {
     const viewport = this.getViewport();
-    const { cursor } = this.store.getState();
-    const cursorRatio = cursor
-      ? (cursor.t - viewport.startMs) / getDurationMs(viewport)
-      : -1;
-    const anchorRatio =
-      cursorRatio >= 0 && cursorRatio <= 1 ? cursorRatio : 0.5;
+    const ratio = (anchorMs - viewport.startMs) / getDurationMs(viewport);
+    const anchorRatio = ratio >= 0 && ratio <= 1 ? ratio : 0.5;
     this.setViewport(zoomViewport(viewport, scale, anchorRatio, this.limits));
   }
 

@@ -15,7 +15,6 @@ export const logDetail = {
   },
   chart: {
     label: 'Chart of force over time, {{range}}',
-    hint: 'Pinch to zoom, drag to move, hold to read values.',
     overview: 'Selected range',
     peak: 'Peak',
     jumpToPeak: 'Jump to peak',

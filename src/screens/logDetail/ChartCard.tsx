@@ -108,7 +108,12 @@ export function ChartCard({
         deviceIndex={deviceIndex}
         chartWidth={width}
       />
-      <ChartToolbar log={log} view={view} deviceId={deviceId} />
+      <ChartToolbar
+        log={log}
+        view={view}
+        deviceId={deviceId}
+        cursorMs={reading?.t}
+      />
       <TaskErrorNotice task={overview.errorCode ? overview : detail} />
     </Card>
   );

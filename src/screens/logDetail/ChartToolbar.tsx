@@ -16,6 +16,8 @@ interface ChartToolbarProps {
   view: ChartView;
   /** The device whose peak the chart jumps to. */
   deviceId: string;
+  /** The time at the cursor, which a zoom keeps in view. */
+  cursorMs: number | undefined;
 }
 
 const ZOOM_STEP = 2;
@@ -25,11 +27,11 @@ export const ChartToolbar = memo(function ChartToolbar({
   log,
   view,
   deviceId,
+  cursorMs,
 }: ChartToolbarProps): ReactElement {
   const { t } = useTranslation();
   const { toasts } = useRuntime();
   const isZoomed = useStore(view.store, ({ viewport }) => viewport !== null);
-  const hasCursor = useStore(view.store, ({ cursor }) => cursor !== null);
   const canZoomIn = useStore(
     view.store,
     ({ viewport }) =>
@@ -56,13 +58,13 @@ export const ChartToolbar = memo(function ChartToolbar({
         icon="magnifying-glass-minus"
         accessibilityLabel={t('logDetail.chart.zoomOut')}
         isDisabled={!isZoomed}
-        onPress={() => view.zoomBy(1 / ZOOM_STEP)}
+        onPress={() => view.zoomBy(1 / ZOOM_STEP, cursorMs)}
       />
       <IconButton
         icon="magnifying-glass-plus"
         accessibilityLabel={t('logDetail.chart.zoomIn')}
         isDisabled={!canZoomIn}
-        onPress={() => view.zoomBy(ZOOM_STEP)}
+        onPress={() => view.zoomBy(ZOOM_STEP, cursorMs)}
       />
       <PillButton
         label={t('logDetail.chart.peak')}
@@ -79,7 +81,7 @@ export const ChartToolbar = memo(function ChartToolbar({
         icon="rotate-left"
         variant="secondary"
         size="small"
-        isDisabled={!isZoomed && !hasCursor}
+        isDisabled={!isZoomed && cursorMs === undefined}
         onPress={() => view.reset()}
         style={styles.pill}
       />
