@@ -21,7 +21,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import type { ChartData, TimeRange } from '../../types/analysis';
-import { HORIZONTAL_PAN } from './useChartGesture';
+import { PAN_ACTIVE_OFFSET_X, PAN_FAIL_OFFSET_Y } from './useChartGesture';
 
 interface OverviewStripProps {
   view: ChartView;
@@ -91,7 +91,10 @@ export function OverviewStrip({
     }
   };
   const pan = usePanGesture({
-    ...HORIZONTAL_PAN,
+    runOnJS: true,
+    maxPointers: 1,
+    activeOffsetX: PAN_ACTIVE_OFFSET_X,
+    failOffsetY: PAN_FAIL_OFFSET_Y,
     testID: 'overview-pan',
     onBegin: ({ x }) => {
       dragRef.current = { x, target: getDragTarget(x, left, right), viewport };

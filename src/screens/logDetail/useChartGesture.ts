@@ -15,13 +15,9 @@ import {
 } from '../../core/chart/viewport';
 import type { Rectangle } from '../../types/chart';
 
-/** Leaves a vertical drag to the scroll view. */
-export const HORIZONTAL_PAN = {
-  runOnJS: true,
-  maxPointers: 1,
-  activeOffsetX: [-8, 8] as [number, number],
-  failOffsetY: [-12, 12] as [number, number],
-};
+// A pan needs a horizontal start, which leaves a vertical drag to the scroll view.
+export const PAN_ACTIVE_OFFSET_X: [number, number] = [-8, 8];
+export const PAN_FAIL_OFFSET_Y: [number, number] = [-12, 12];
 
 const HOLD_DURATION_MS = 250;
 /** A finger cannot hit a spike one point wide, so the cursor snaps to a peak this near. */
@@ -64,7 +60,10 @@ export function useChartGesture(
     },
   });
   const pan = usePanGesture({
-    ...HORIZONTAL_PAN,
+    runOnJS: true,
+    maxPointers: 1,
+    activeOffsetX: PAN_ACTIVE_OFFSET_X,
+    failOffsetY: PAN_FAIL_OFFSET_Y,
     testID: 'chart-pan',
     // The back swipe starts over the force labels.
     hitSlop: { left: -plot.x },
