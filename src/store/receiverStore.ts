@@ -9,9 +9,7 @@ export interface ReceiverStoreState {
   status: ReceiverStatus;
   /** Silences this phone only. It ends with the connection that the user started. */
   isMuted: boolean;
-  /** The monotonic time at which `devices` and `calculations` were computed. */
-  nowMs: number;
-  /** In slot order. */
+  /** In slot order. Published ten times a second, like `calculations`. */
   devices: readonly RemoteDevice[];
   calculations: readonly RemoteCalculation[];
 }
@@ -20,7 +18,6 @@ export function createReceiverStore(): StoreApi<ReceiverStoreState> {
   return createStore<ReceiverStoreState>(() => ({
     status: 'off',
     isMuted: false,
-    nowMs: 0,
     devices: [],
     calculations: [],
   }));

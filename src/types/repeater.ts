@@ -32,10 +32,13 @@ export interface RemoteCalculation {
   peakKn: number | null;
   isPeakLowerBound: boolean;
   isSimulated: boolean;
+  isTared: boolean;
   alarm: RemoteAlarmStatus;
 }
 
 const preferencesSchema = z.object({
+  /** The form that the screen shows while the repeater is off. */
+  role: z.enum(['sender', 'receiver']),
   senderPort: endpointSchema.shape.port,
   /** The sender that the receiver last connected to. */
   receiverEndpoint: endpointSchema.nullable(),
@@ -43,8 +46,10 @@ const preferencesSchema = z.object({
 });
 
 export type RepeaterPreferences = z.infer<typeof preferencesSchema>;
+export type RepeaterRole = RepeaterPreferences['role'];
 
 export const DEFAULT_REPEATER_PREFERENCES: RepeaterPreferences = {
+  role: 'receiver',
   senderPort: DEFAULT_REPEATER_PORT,
   receiverEndpoint: null,
   isKeepAwakeOn: true,

@@ -65,11 +65,7 @@ export class Repeater {
     this.store.setState({ mode: 'off' });
   }
 
-  setKeepAwake(isKeepAwakeOn: boolean): void {
-    this.savePreferences({ isKeepAwakeOn });
-  }
-
-  private savePreferences(changes: Partial<RepeaterPreferences>): void {
+  savePreferences(changes: Partial<RepeaterPreferences>): void {
     const preferences = { ...this.store.getState().preferences, ...changes };
     this.store.setState({ preferences });
     this.dependencies.records.write(REPEATER_RECORD, preferences);

@@ -1,6 +1,7 @@
 import { z, type ZodType } from 'zod';
 import { translate } from '../../i18n';
 import { MAX_PORT, type Endpoint } from '../../types/endpoint';
+import { MIN_SENDER_PORT } from '../../types/repeater';
 
 /** The text of a host field and a port field. */
 export interface EndpointInput {
@@ -65,7 +66,7 @@ function describePortRange(minPort: number): string {
   });
 }
 
-export function createPortSchema(minPort: number): ZodType<number, string> {
+function createPortSchema(minPort: number): ZodType<number, string> {
   return z.string().transform((text, context) => {
     const port = parsePort(text, minPort);
     if (port === null) {
@@ -74,6 +75,10 @@ export function createPortSchema(minPort: number): ZodType<number, string> {
     return port ?? z.NEVER;
   });
 }
+
+export const senderFormSchema = z.object({
+  port: createPortSchema(MIN_SENDER_PORT),
+});
 
 /** The form schema for a host field and a port field. A port pasted with the host takes precedence. */
 export const endpointFormSchema: ZodType<Endpoint, EndpointInput> = z

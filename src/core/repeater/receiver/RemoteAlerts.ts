@@ -98,12 +98,16 @@ export class RemoteAlerts {
 
   private raiseAlert(key: string, request: Omit<AlertRequest, 'key'>): void {
     const { isMuted } = this;
+    const { kind, message, sound, vibrate, repeat } = request;
     this.alerts.raise({
-      ...request,
       key,
+      kind,
+      message,
+      vibrate,
+      repeat,
       // A getter, so that the mute also applies to an alarm that is already repeating.
       get sound() {
-        return isMuted() ? 'none' : request.sound;
+        return isMuted() ? 'none' : sound;
       },
     });
   }

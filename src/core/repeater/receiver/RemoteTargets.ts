@@ -94,6 +94,7 @@ export class RemoteTargets {
         peakKn: report.peak ?? null,
         isPeakLowerBound: report.isPeakLowerBound,
         isSimulated: report.simulated,
+        isTared: report.isTared,
         alarm: describeAlarm(report, isLive),
       };
     });

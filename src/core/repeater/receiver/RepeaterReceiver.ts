@@ -58,7 +58,6 @@ export class RepeaterReceiver {
       scheduler.onTick(nowMs => connection.checkDeadlines(nowMs)),
       scheduler.onPublish(nowMs =>
         this.store.setState({
-          nowMs,
           devices: session.targets.listDevices(nowMs),
           calculations: session.targets.listCalculations(nowMs),
         }),

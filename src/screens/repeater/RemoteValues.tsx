@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { EmptyView } from '../../components/EmptyView';
+import { ResultRow } from '../../components/ResultRow';
+import { DeviceTile } from '../../components/tile/DeviceTile';
+import { TileGrid } from '../../components/tile/TileGrid';
+import { formatRuleLimit } from '../../core/alarms/alarmText';
+import { formatForceWithUnit } from '../../core/units/force';
+import { useLiveStore } from '../../hooks/useLiveValue';
+import { useRuntime } from '../../hooks/useRuntime';
+import type { RemoteCalculation } from '../../types/repeater';
+
+/** The only part of the screen that renders ten times a second. */
+export function RemoteValues(): ReactElement | null {
+  const { t } = useTranslation();
+  const { store } = useRuntime().repeater.receiver;
+  const state = useLiveStore(store, wholeState => wholeState);
+  if (state === undefined) {
+    return null;
+  }
+  const { status, devices, calculations } = state;
+  return (
+    <>
+      {devices.length > 0 && (
+        <TileGrid>
+          {devices.map(remote => (
+            <DeviceTile key={remote.device.id} {...remote} />
+          ))}
+        </TileGrid>
+      )}
+      {devices.length === 0 && status === 'connected' && (
+        <EmptyView
+          icon="tower-broadcast"
+          title={t('repeater.receiver.noDevicesTitle')}
+          message={t('repeater.receiver.noDevicesMessage')}
+        />
+      )}
+      {calculations.length > 0 && (
+        <Card>
+          {calculations.map(calculation => (
+            <RemoteResultRow key={calculation.id} {...calculation} />
+          ))}
+        </Card>
+      )}
+    </>
+  );
+}
+
+function RemoteResultRow(calculation: RemoteCalculation): ReactElement {
+  const { t } = useTranslation();
+  const { alarm, peakKn, unit } = calculation;
+  const isInAlarm =
+    alarm.level === 'triggered' || alarm.level === 'acknowledged';
+  const limit =
+    alarm.rule && formatRuleLimit(alarm.rule, unit, calculation.isTared);
+  const peakKey = calculation.isPeakLowerBound ? 'peakAtLeast' : 'peak';
+  return (
+    <ResultRow
+      title={calculation.name}
+      subtitle={
+        peakKn === null
+          ? undefined
+          : t(`repeater.receiver.${peakKey}`, {
+              force: formatForceWithUnit(peakKn, unit),
+            })
+      }
+      forceKn={calculation.netKn}
+      unit={unit}
+      isSimulated={calculation.isSimulated}
+      isInAlarm={isInAlarm}
+      alarmLabel={
+        limit === null
+          ? undefined
+          : t(isInAlarm ? 'calculations.inAlarm' : 'calculations.alarmSet', {
+              limit,
+            })
+      }
+    />
+  );
+}
