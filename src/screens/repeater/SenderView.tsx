@@ -5,7 +5,7 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Notice } from '../../components/Notice';
 import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
-import { useOpenTab } from '../../hooks/useAppNavigation';
+import { useOpenTab } from '../../hooks/useOpenTab';
 import { useDevices } from '../../hooks/useDevices';
 import { useSenderState } from '../../hooks/useRepeater';
 import { useRuntime } from '../../hooks/useRuntime';
