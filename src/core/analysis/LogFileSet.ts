@@ -101,7 +101,8 @@ async function isUpToDate(
 ): Promise<boolean> {
   const [finest] = levels;
   const tailByteLength = csv.endOffset - (finest.lastRecord?.endOffset ?? 0);
-  if (tailByteLength > MAX_TAIL_BYTE_LENGTH) {
+  const isMissing = finest.recordCount === 0 && csv.lastRowMs !== null;
+  if (isMissing || tailByteLength > MAX_TAIL_BYTE_LENGTH) {
     return false;
   }
   for (const [index, level] of levels.entries()) {

@@ -38,9 +38,10 @@ export class LogReader implements OpenLog {
     const { csv } = scanner;
     const startMs = session.startedAt;
     // The stored end would extend the last force over rows that a truncated file has lost.
-    const storedEndMs = csv.endOffset === session.byteLength && session.endedAt;
+    const storedEndMs =
+      csv.endOffset === session.byteLength ? session.endedAt : null;
     const rowsEndMs = (csv.lastRowMs ?? startMs) + 1;
-    this.range = { startMs, endMs: Math.max(rowsEndMs, storedEndMs || 0) };
+    this.range = { startMs, endMs: Math.max(rowsEndMs, storedEndMs ?? 0) };
     this.isEmpty = csv.lastRowMs === null;
     this.csv = csv;
     this.deviceIds = session.devices.map(device => device.id);

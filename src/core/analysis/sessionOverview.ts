@@ -14,7 +14,7 @@ export async function computeSessionOverview(
   const { series } = await log.readChart(range, SPARKLINE_COLUMN_COUNT);
   const peakSeries = series.find(({ deviceId }) => deviceId === peak?.deviceId);
   return {
-    endedAt: session.endedAt ?? range.endMs,
+    endedAt: session.state === 'stopped' ? session.endedAt : range.endMs,
     sampleCount: statistics.reduce((sum, row) => sum + row.sampleCount, 0),
     peakKn: peak && Math.abs(peak.forceKn),
     peakSlot: peakDevice?.slot ?? null,

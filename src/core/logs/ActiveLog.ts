@@ -138,7 +138,7 @@ export class ActiveLog {
       ...totals,
       state: isWritten ? 'stopped' : 'failed',
       failureReason: writer.failureReason,
-      endedAt: isWritten ? endMs : (rowsEndMs ?? startedAt),
+      endedAt: writer.hasWriteFailed ? (rowsEndMs ?? startedAt) : endMs,
       devices: this.recording.listDevices(),
       diskByteLength: writer.getDiskByteLength(),
     };

@@ -13,10 +13,13 @@ import { appendSummaryRecords } from './SummaryBuilder';
 /** Bounds memory when a write never completes. */
 const MAX_UNWRITTEN_BYTE_LENGTH = 32 * 1024 * 1024;
 
-/** Appends to one log's files, one write at a time. After a failure it writes nothing more. */
+/** Appends to one log's files, one write at a time. */
 export class LogWriter {
   readonly encoder: ChunkEncoder;
+  /** Once set, the log must stop. Low storage still lets it write its last rows. */
   failureReason: LogFailureReason | null = null;
+  /** Once true, nothing more is written, because the CSV may end in a partial row. */
+  hasWriteFailed = false;
   /** What is verified to be on disk. */
   totals: RowTotals = {
     sampleCount: 0,
@@ -48,14 +51,13 @@ export class LogWriter {
     );
   }
 
-  /** Checks storage and writes the header. Resolves to false on failure. */
+  /** Writes the header and checks storage. Resolves to false on failure. */
   createFiles(): Promise<boolean> {
     const header = this.encoder.takeChunk();
     return this.enqueueWrite(async () => {
-      if (await this.checkStorage()) {
-        await createLogDirectories(this.fileSystem, this.paths);
-        await this.appendChunk(header);
-      }
+      await createLogDirectories(this.fileSystem, this.paths);
+      await this.appendChunk(header);
+      await this.checkStorage();
     });
   }
 
@@ -70,7 +72,7 @@ export class LogWriter {
     const unwrittenByteLength =
       chunk.totals.byteLength - this.totals.byteLength;
     if (unwrittenByteLength > MAX_UNWRITTEN_BYTE_LENGTH) {
-      this.failureReason ??= 'writeError';
+      this.failWrites();
     }
     return this.enqueueWrite(async () => {
       await this.appendChunk(chunk);
@@ -80,7 +82,7 @@ export class LogWriter {
   }
 
   private enqueueWrite(write: () => Promise<void>): Promise<boolean> {
-    if (this.failureReason !== null) {
+    if (this.hasWriteFailed) {
       return Promise.resolve(false);
     }
     const result = this.queue.then(() => this.runWrite(write));
@@ -90,22 +92,25 @@ export class LogWriter {
 
   private async runWrite(write: () => Promise<void>): Promise<boolean> {
     try {
-      if (this.failureReason === null) {
+      if (!this.hasWriteFailed) {
         await write();
       }
     } catch {
       await this.checkStorage();
-      this.failureReason ??= 'writeError';
+      this.failWrites();
     }
     return this.failureReason === null;
   }
 
-  private async checkStorage(): Promise<boolean> {
-    const hasSpace = await hasFreeBytes(this.fileSystem, MIN_FREE_BYTE_COUNT);
-    if (!hasSpace) {
+  private failWrites(): void {
+    this.hasWriteFailed = true;
+    this.failureReason ??= 'writeError';
+  }
+
+  private async checkStorage(): Promise<void> {
+    if (!(await hasFreeBytes(this.fileSystem, MIN_FREE_BYTE_COUNT))) {
       this.failureReason ??= 'lowStorage';
     }
-    return hasSpace;
   }
 
   private async appendChunk(chunk: Chunk): Promise<void> {

@@ -3,7 +3,7 @@ import type { FileSystem } from '../../services/FileSystem';
 /** A recording neither starts nor continues with less free storage. */
 export const MIN_FREE_BYTE_COUNT = 50_000_000;
 
-/** An unanswered query counts as enough storage: a full disk still fails the write itself. */
+/** A failed query counts as enough storage: a full disk still fails the write itself. */
 export async function hasFreeBytes(
   fileSystem: FileSystem,
   byteCount: number,
