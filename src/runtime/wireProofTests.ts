@@ -1,10 +1,13 @@
+import { CellRegistry } from '../core/cells/CellRegistry';
 import type { Foundation } from './createFoundation';
 import type { DevicesFeature } from './wireDevices';
 import type { AlarmsFeature } from './wireAlarms';
 import type { LogsFeature } from './wireLogs';
 import type { AnalysisFeature } from './wireAnalysis';
 
-export type ProofTestsFeature = object;
+export interface ProofTestsFeature {
+  cells: CellRegistry;
+}
 
 export function wireProofTests(
   runtime: Foundation &
@@ -13,6 +16,5 @@ export function wireProofTests(
     LogsFeature &
     AnalysisFeature,
 ): ProofTestsFeature {
-  void runtime;
-  return {};
+  return { cells: new CellRegistry(runtime.records) };
 }
