@@ -9,12 +9,14 @@ import { createSession } from '../../src/core/logs/sessions';
 import { appendSummaryRecords } from '../../src/core/logs/SummaryBuilder';
 import type { Slot } from '../../src/types/device';
 import type { StartLogOptions } from '../../src/types/log';
-import type { TestRuntime } from './createTestRuntime';
+import { createTestRuntime, type TestRuntime } from './createTestRuntime';
 
 /** The wall time at which a VirtualClock starts. */
 export const START_MS = Date.UTC(2027, 0, 10, 14);
 
-export interface CsvRow {
+type StoredRow = readonly [number, number, number?];
+
+interface CsvRow {
   t: number;
   device: string;
   /** Null for a gap marker. */
@@ -87,7 +89,7 @@ export function readCsvRows(testRuntime: TestRuntime, sessionId: string) {
  */
 export async function storeLog(
   testRuntime: TestRuntime,
-  rows: readonly (readonly [number, number, number?])[],
+  rows: readonly StoredRow[],
   { deviceCount = 1, id = 'stored' } = {},
 ) {
   const { fileSystem } = testRuntime.services;
@@ -128,6 +130,19 @@ export async function storeLog(
     sparkline: [],
   });
   return id;
+}
+
+/** A new runtime with one stored log of one device. */
+export async function createStoredLog(rows: readonly StoredRow[]) {
+  const app = createTestRuntime();
+  const id = await storeLog(app, rows);
+  const { fileSystem } = app.services;
+  const openLog = () => app.runtime.analysis.openLog(id);
+  return { app, id, fileSystem, paths: getPaths(app, id), openLog };
+}
+
+export async function openRows(rows: readonly StoredRow[]) {
+  return (await createStoredLog(rows)).openLog();
 }
 
 /** Rows of one device at 10 Hz. */
