@@ -4,6 +4,7 @@ import {
   phoneMessageSchema,
   WATCH_COMMAND_TIMEOUT_MS,
   WATCH_LISTEN_INTERVAL_MS,
+  WATCH_STALE_AFTER_MS,
   WATCH_UNREACHABLE_AFTER_MS,
   watchActionSchema,
   watchAlertSchema,
@@ -24,7 +25,7 @@ const getSwiftBody = typeName =>
 /** Maps each field to its type or, for a constant, to its quoted value. */
 const parseSwiftFields = typeName =>
   Object.fromEntries(
-    [...getSwiftBody(typeName).matchAll(/let (\w+)(?::| =) (.+)/g)].map(
+    [...getSwiftBody(typeName).matchAll(/(?:let|var) (\w+)(?::| =) (.+)/g)].map(
       ([, name, type]) => [name, type],
     ),
   );
@@ -115,6 +116,7 @@ it.each([
 it('uses the intervals and timeouts of the protocol', () => {
   expect(parseSwiftFields('WatchTiming')).toEqual({
     listenIntervalMs: String(WATCH_LISTEN_INTERVAL_MS),
+    staleAfterMs: String(WATCH_STALE_AFTER_MS),
     unreachableAfterMs: String(WATCH_UNREACHABLE_AFTER_MS),
     commandTimeoutMs: String(WATCH_COMMAND_TIMEOUT_MS),
   });

@@ -1,10 +1,13 @@
+import { WatchBridge } from '../core/watch/WatchBridge';
 import type { Foundation } from './createFoundation';
+import type { AlarmsFeature } from './wireAlarms';
 import type { BillingFeature } from './wireBilling';
 import type { DevicesFeature } from './wireDevices';
-import type { AlarmsFeature } from './wireAlarms';
 import type { LogsFeature } from './wireLogs';
 
-export type WatchFeature = object;
+export interface WatchFeature {
+  watch: WatchBridge;
+}
 
 export function wireWatch(
   runtime: Foundation &
@@ -13,6 +16,10 @@ export function wireWatch(
     AlarmsFeature &
     LogsFeature,
 ): WatchFeature {
-  void runtime;
-  return {};
+  return {
+    watch: new WatchBridge({
+      ...runtime,
+      channel: runtime.services.watchChannel,
+    }),
+  };
 }

@@ -9,6 +9,8 @@ import { FORCE_UNITS } from './units';
 export const WATCH_LISTEN_INTERVAL_MS = 2000;
 /** The phone sends a snapshot at this interval while a watch is listening. */
 export const WATCH_SNAPSHOT_INTERVAL_MS = 500;
+/** Without a snapshot for this long, the watch draws its values as stale. */
+export const WATCH_STALE_AFTER_MS = 1000;
 /** Without a snapshot for this long, the watch shows no values and reports the phone unreachable. */
 export const WATCH_UNREACHABLE_AFTER_MS = 3000;
 /** The watch repeats an unanswered command, with the same `commandId`, until this timeout. */
@@ -103,13 +105,15 @@ export const watchActionSchema = z.discriminatedUnion('name', [
   }),
 ]);
 
+/** Enough to refuse a command whose action is malformed. */
+export const watchCommandHeaderSchema = z.object({
+  type: z.literal('command'),
+  commandId: idSchema,
+});
+
 export const watchMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('listen') }),
-  z.object({
-    type: z.literal('command'),
-    commandId: idSchema,
-    action: watchActionSchema,
-  }),
+  watchCommandHeaderSchema.extend({ action: watchActionSchema }),
 ]);
 
 export type WatchRule = z.infer<typeof watchRuleSchema>;

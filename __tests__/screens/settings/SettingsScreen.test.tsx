@@ -37,3 +37,30 @@ test('the theme follows the system until the user chooses', async () => {
   await press('Dark', 'radio');
   expect(runtime.settings.getSettings().theme).toBe('dark');
 });
+
+describe('the watch status', () => {
+  test('is locked without a paid option', async () => {
+    await openSettings();
+    expect(screen.getByText('Locked')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['notPaired', 'Not paired'],
+    ['appNotInstalled', 'App not installed'],
+  ] as const)('%s reads "%s"', async (availability, expectedText) => {
+    const { services, advance } = await openSettings();
+    services.watchChannel.availability = availability;
+    services.billing.grantOption('wifi');
+    await advance(3000);
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('is connected while the watch app listens', async () => {
+    const { services } = await openSettings();
+    await runInAct(() => {
+      services.billing.grantOption('wifi');
+      services.watchChannel.watchEnd.sendMessage('{"type":"listen"}');
+    });
+    expect(screen.getByText('Connected')).toBeOnTheScreen();
+  });
+});

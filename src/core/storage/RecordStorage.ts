@@ -5,6 +5,7 @@ import {
   type StorageProblem,
 } from '../../store/storageProblemStore';
 import type { RecordDefinition } from '../../types/RecordDefinition';
+import { parseJson } from './parseJson';
 
 const QUARANTINE_PREFIX = 'quarantine/';
 
@@ -151,15 +152,11 @@ function getKey(definition: { name: string }, id: string | undefined): string {
 }
 
 function parseRecord<Value>(
-  definition: RecordDefinition<Value>,
+  { version, schema }: RecordDefinition<Value>,
   text: string,
 ): Value | null {
-  try {
-    const { version, data } = envelopeSchema.parse(JSON.parse(text));
-    return version === definition.version
-      ? definition.schema.parse(data)
-      : null;
-  } catch {
-    return null;
-  }
+  const envelope = parseJson(text, envelopeSchema);
+  return envelope?.version === version
+    ? (schema.safeParse(envelope.data).data ?? null)
+    : null;
 }
