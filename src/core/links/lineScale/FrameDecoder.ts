@@ -22,10 +22,8 @@ export class FrameDecoder {
     while (index < byteCount) {
       // Whole, aligned frames are the common case, and need no copy.
       const frame =
-        this.pendingByteCount === 0 && index + FRAME_LENGTH <= byteCount
-          ? parseFrame(bytes, index, this.deviceId)
-          : null;
-      if (typeof frame === 'object' && frame !== null) {
+        this.pendingByteCount === 0 && parseFrame(bytes, index, this.deviceId);
+      if (typeof frame === 'object') {
         readings.push(frame);
         index += FRAME_LENGTH;
       } else {

@@ -30,10 +30,11 @@ const DECIMAL_POINT = 0x2e;
 const DIGIT_ZERO = 0x30;
 /** Numbers are added as integer ten-thousandths, so that 2.98 + 0.02 is exactly 3. */
 const NUMBER_SCALE = 10_000;
+const POWERS_OF_TEN = [1, 10, 100, 1000, 10_000];
 
 /**
- * Parses the 20 bytes at `start`. The checksum misses transposed bytes, so
- * every field is validated. The caller sets the reading's `t`.
+ * Parses the 20 bytes at `start`; fewer are invalid. The checksum misses
+ * transposed bytes, so every field is validated. The caller sets the reading's `t`.
  */
 export function parseFrame(
   bytes: Uint8Array,
@@ -94,7 +95,7 @@ function parseScaledNumber(bytes: Uint8Array, start: number): number | null {
       index > firstIndex &&
       index < lastIndex
     ) {
-      divisor = 10 ** (lastIndex - index);
+      divisor = POWERS_OF_TEN[lastIndex - index];
     } else {
       return null;
     }
