@@ -16,6 +16,13 @@ export function MultiplexSection(): ReactElement {
   const { settings } = useRuntime();
   const openTab = useOpenTab();
   const devices = useDevices();
+
+  // Simulation can already be on, with each simulator disconnected by hand.
+  const restartSimulation = (): void => {
+    settings.updateSettings({ simulationOn: false });
+    settings.updateSettings({ simulationOn: true });
+  };
+
   if (devices.length === 0) {
     return (
       <EmptyView
@@ -24,7 +31,7 @@ export function MultiplexSection(): ReactElement {
         message={t('live.empty.message')}
         action={{
           label: t('live.empty.simulate'),
-          onPress: () => settings.updateSettings({ simulationOn: true }),
+          onPress: restartSimulation,
         }}
         secondaryAction={{
           label: t('live.empty.connect'),
