@@ -1,3 +1,4 @@
+import { setTimeout as wait } from 'node:timers/promises';
 import { createNavigationContainerRef } from '@react-navigation/native';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '../../App';
@@ -7,12 +8,21 @@ import { createTestRuntime, type TestRuntime } from './createTestRuntime';
 
 export type RenderedApp = Awaited<ReturnType<typeof renderApp>>;
 
+/** After a tab change the tab view runs two chained timers, of 16 and 32 ms, and then renders again. */
+const TAB_TRANSITION_DELAYS_MS = [20, 40];
+
+let isTransitionPending = false;
+
 /** Renders the whole app on `testRuntime`. It opens on the Devices tab. */
 export async function renderApp(
   testRuntime: TestRuntime = createTestRuntime(),
 ) {
   const navigationRef = createNavigationContainerRef<StackParamList>();
   render(<App runtime={testRuntime.runtime} navigationRef={navigationRef} />);
+  isTransitionPending = true;
+  navigationRef.addListener('state', () => {
+    isTransitionPending = true;
+  });
   await runInAct(() => {});
   return {
     ...testRuntime,
@@ -39,6 +49,14 @@ export async function runInAct(action: () => unknown) {
     await action();
     await flushMicrotasks();
   });
+  if (isTransitionPending) {
+    isTransitionPending = false;
+    await act(async () => {
+      for (const delayMs of TAB_TRANSITION_DELAYS_MS) {
+        await wait(delayMs);
+      }
+    });
+  }
 }
 
 /** Presses the one visible control with this accessible name. */
