@@ -137,6 +137,16 @@ describe('receiver', () => {
     expect(screen.getByText('Sender is full')).toBeOnTheScreen();
   });
 
+  test('connects again after a removal only when asked', async () => {
+    const app = await connectReceiver(sender);
+    await runInAct(() => sender.runtime.repeater.sender.removeClient(1));
+    await app.advance(5000);
+    expect(screen.queryByTestId('tile-1')).toBeNull();
+    await press('Connect');
+    await app.advance(1000);
+    expect(getTileForce(1)).toHaveTextContent('2.00');
+  });
+
   test('shows an alarm without sound while muted', async () => {
     const app = await connectReceiver(sender);
     await press('Mute alarms', 'switch');

@@ -9,6 +9,8 @@ export interface ReceiverStoreState {
   status: ReceiverStatus;
   /** Silences this phone only. It ends with the connection that the user started. */
   isMuted: boolean;
+  /** True once the sender has said that it has no devices. */
+  isSenderEmpty: boolean;
   /** In slot order. Published ten times a second, like `calculations`. */
   devices: readonly RemoteDevice[];
   calculations: readonly RemoteCalculation[];
@@ -18,6 +20,7 @@ export function createReceiverStore(): StoreApi<ReceiverStoreState> {
   return createStore<ReceiverStoreState>(() => ({
     status: 'off',
     isMuted: false,
+    isSenderEmpty: false,
     devices: [],
     calculations: [],
   }));

@@ -85,6 +85,7 @@ const calculationSchema = targetSchema.extend({
   id: idSchema,
   force: forceSchema.nullable(),
   unit: z.enum(FORCE_UNITS),
+  isInputLost: z.boolean().default(false),
 });
 
 /** Every message has this shape, whether or not its type is known. */

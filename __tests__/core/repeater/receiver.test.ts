@@ -143,7 +143,10 @@ describe('connection', () => {
   test('stays connected to a sender without devices', async () => {
     const idleReceiver = await startReceiver(await startSender());
     await idleReceiver.clock.advanceAsync(20_000);
-    expect(idleReceiver.getState().status).toBe('connected');
+    expect(idleReceiver.getState()).toMatchObject({
+      status: 'connected',
+      isSenderEmpty: true,
+    });
     expect(idleReceiver.listAlerts()).toEqual([]);
   });
 

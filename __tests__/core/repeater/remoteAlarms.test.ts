@@ -4,6 +4,7 @@ import {
   sendForces,
   startSteadySimulators,
 } from '../../support/cells';
+import { createTestRuntime } from '../../support/createTestRuntime';
 import { saveSum, startReceiver, startSender } from '../../support/repeater';
 
 let sender, receiver, cell, clock;
@@ -160,6 +161,48 @@ test('losing a device that has a rule alerts', () => {
   expect(receiver.listAlerts()).toMatchObject([
     { message: { title: 'North leg (remote): signal lost' } },
   ]);
+});
+
+test('losing an input of a calculation that has a rule alerts', () => {
+  sender.runtime.alarms.addRule(saveSum(sender), { threshold: 10 });
+  sender.services.bluetooth.setInRange(cell.id, false);
+  clock.advance(4000);
+  expect(receiver.listAlerts()).toMatchObject([
+    { message: { title: 'Total (SIM) (remote): input lost' } },
+  ]);
+});
+
+test('a device that is connected again does not repeat its old alarm', async () => {
+  const { devices } = sender.runtime;
+  const device = devices.getDevice(cell.id);
+  addRule();
+  sendPulse();
+  clock.advance(2000);
+  devices.disconnect(cell.id);
+  await clock.advanceAsync(2000);
+  devices.connect(device);
+  await clock.advanceAsync(2000);
+  expect(receiver.getState().devices[0].device.state).toBe('connected');
+  expect(listSounds()).toEqual(['horn']);
+});
+
+test('an alarm after a restart of the sending app sounds', async () => {
+  addRule();
+  sendPulse();
+  clock.advance(2000);
+  sender.runtime.repeater.stop();
+  const restarted = await startSender(
+    createTestRuntime({
+      clock,
+      tcp: sender.services.tcp,
+      storage: sender.services.storage,
+    }),
+  );
+  const sameCell = restarted.services.bluetooth.addCell(cell.id).cell;
+  await clock.advanceAsync(6000);
+  sameCell.sendForces([4, 1]);
+  clock.advance(500);
+  expect(listSounds().filter(sound => sound === 'horn')).toHaveLength(2);
 });
 
 test('a receiver in the background posts a notification', async () => {

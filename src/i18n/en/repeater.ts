@@ -23,7 +23,7 @@ export const repeater = {
     stopMessage: 'The connected phones will lose your values and alarms.',
     confirmStop: 'Stop',
     errors: {
-      portInUse: 'Another app is using port {{port}}. Enter a different one.',
+      portInUse: 'Another app is using port {{port}}. Change it.',
       failed: 'The sender could not start. Check WiFi and try again.',
     },
     status: {
@@ -43,7 +43,7 @@ export const repeater = {
     clientsTitle: 'Receivers',
     clientCount: '{{clientCount}} of {{maxCount}}',
     noClients: 'Waiting for a receiver',
-    connectedSince: 'Connected since {{time}}',
+    connectedSince: 'Since {{time}}',
     remove: 'Remove',
     removeLabel: 'Remove {{address}}',
     removeTitle: 'Remove {{address}}?',
@@ -59,8 +59,8 @@ export const repeater = {
     hostPlaceholder: 'Such as 192.168.1.20',
     connect: 'Connect',
     disconnect: 'Disconnect',
-    changeAddress: 'Change address',
-    connectAgain: 'Connect again',
+    changeAddress: 'Edit',
+    connectAgain: 'Connect',
     readOnlyAddress: '{{address}} · Read-only',
     status: {
       connecting: 'Connecting…',
@@ -93,6 +93,10 @@ export const repeater = {
     overload: {
       title: '{{name}}: cell overloaded',
       body: 'The load went past what the cell can measure.',
+    },
+    inputLost: {
+      title: '{{name}}: input lost',
+      body: 'Its alarms cannot fire until every input is back.',
     },
     signalLost: {
       title: '{{name}}: signal lost',

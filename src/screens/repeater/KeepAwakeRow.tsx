@@ -10,7 +10,7 @@ export function KeepAwakeRow(): ReactElement {
   const { preferences } = useRepeaterState();
   return (
     <ToggleRow
-      icon="sun"
+      icon="lightbulb"
       title={t('repeater.keepAwake')}
       subtitle={t('repeater.keepAwakeHint')}
       value={preferences.isKeepAwakeOn}

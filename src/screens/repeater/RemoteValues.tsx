@@ -16,10 +16,11 @@ export function RemoteValues(): ReactElement | null {
   const { t } = useTranslation();
   const { store } = useRuntime().repeater.receiver;
   const state = useLiveStore(store, wholeState => wholeState);
-  if (state === undefined) {
+  // A lost tile says "Reconnecting", which a removed receiver is not.
+  if (state === undefined || state.status === 'removed') {
     return null;
   }
-  const { status, devices, calculations } = state;
+  const { status, isSenderEmpty, devices, calculations } = state;
   return (
     <>
       {devices.length > 0 && (
@@ -29,7 +30,7 @@ export function RemoteValues(): ReactElement | null {
           ))}
         </TileGrid>
       )}
-      {devices.length === 0 && status === 'connected' && (
+      {isSenderEmpty && status === 'connected' && (
         <EmptyView
           icon="tower-broadcast"
           title={t('repeater.receiver.noDevicesTitle')}

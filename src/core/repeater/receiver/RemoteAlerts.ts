@@ -6,6 +6,8 @@ import type { SenderClock } from './SenderClock';
 import type { ConnectionStatus } from './SenderConnection';
 
 const CONNECTION_KEY = 'repeater/connection';
+/** Removed targets are remembered, so that one that returns does not sound its old alarms again. */
+const MAX_REMEMBERED_TARGET_COUNT = 64;
 
 /** The occurrence id of each condition in a target's last report, by alert key. */
 type Occurrences = Map<string, string>;
@@ -78,7 +80,9 @@ export class RemoteAlerts {
     this.occurrencesByTarget.forEach((occurrences, targetId) => {
       if (!shouldRetain(targetId)) {
         occurrences.forEach((_, key) => this.alerts.resolve(key));
-        this.occurrencesByTarget.delete(targetId);
+        if (this.occurrencesByTarget.size > MAX_REMEMBERED_TARGET_COUNT) {
+          this.occurrencesByTarget.delete(targetId);
+        }
       }
     });
   }

@@ -26,6 +26,8 @@ interface DeviceEntry {
 
 /** The latest report of each remote device and calculation. Values age on the local clock. */
 export class RemoteTargets {
+  /** True when the sender has listed no devices, as opposed to not having reported yet. */
+  isSenderEmpty = false;
   private readonly devices = new Map<string, DeviceEntry>();
   private calculations: readonly CalculationReport[] = [];
   private calculationsSentAtMs = 0;
@@ -68,6 +70,7 @@ export class RemoteTargets {
   }
 
   retainTargets(deviceIds: string[], calculationIds: string[]): void {
+    this.isSenderEmpty = deviceIds.length === 0;
     [...this.devices.keys()]
       .filter(id => !deviceIds.includes(id))
       .forEach(id => this.devices.delete(id));

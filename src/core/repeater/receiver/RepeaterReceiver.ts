@@ -58,6 +58,7 @@ export class RepeaterReceiver {
       scheduler.onTick(nowMs => connection.checkDeadlines(nowMs)),
       scheduler.onPublish(nowMs =>
         this.store.setState({
+          isSenderEmpty: session.targets.isSenderEmpty,
           devices: session.targets.listDevices(nowMs),
           calculations: session.targets.listCalculations(nowMs),
         }),

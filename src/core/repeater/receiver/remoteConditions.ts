@@ -25,7 +25,11 @@ export function listCalculationConditions(
   report: CalculationReport,
 ): RemoteCondition[] {
   const label = getRemoteLabel(report, report.id);
-  return listTriggerConditions(report, label);
+  const conditions = listTriggerConditions(report, label);
+  if (report.isInputLost && report.alarm !== 'none') {
+    conditions.push(createLossCondition('inputLost', label));
+  }
+  return conditions;
 }
 
 export function listDeviceConditions(
@@ -43,15 +47,8 @@ export function listDeviceConditions(
       isAcknowledged: false,
     });
   }
-  // The observer relies on this device's rules, and they cannot fire now.
   if (message.state === 'lost' && message.alarm !== 'none') {
-    conditions.push({
-      request: createFaultRequest('signalLost', label),
-      occurrenceId: 'lost',
-      startedAtMs: null,
-      isOngoing: true,
-      isAcknowledged: false,
-    });
+    conditions.push(createLossCondition('signalLost', label));
   }
   return conditions;
 }
@@ -83,8 +80,22 @@ function listTriggerConditions(
   }));
 }
 
+/** For a target whose rules the observer relies on, while they cannot fire. */
+function createLossCondition(
+  fault: 'signalLost' | 'inputLost',
+  name: string,
+): RemoteCondition {
+  return {
+    request: createFaultRequest(fault, name),
+    occurrenceId: fault,
+    startedAtMs: null,
+    isOngoing: true,
+    isAcknowledged: false,
+  };
+}
+
 function createFaultRequest(
-  fault: 'overload' | 'signalLost',
+  fault: 'overload' | 'signalLost' | 'inputLost',
   name: string,
 ): AlertRequest {
   return {

@@ -114,6 +114,7 @@ export class MessageBuilder {
       name,
       unit,
       force: value.netKn,
+      isInputLost: inputs.some(device => device.state === 'lost'),
       ageMs: Math.ceil(Math.max(0, ...inputAgesMs)),
       peak: value.peakKn,
       isPeakLowerBound: value.isPeakLowerBound,
