@@ -1,3 +1,4 @@
+import { FakeBluetoothCentral } from '../../../dev/fakes/FakeBluetoothCentral';
 import {
   connectFakeCell,
   sendForce,
@@ -191,15 +192,11 @@ test('an alarm after a restart of the sending app sounds', async () => {
   sendPulse();
   clock.advance(2000);
   sender.runtime.repeater.stop();
-  const restarted = await startSender(
-    createTestRuntime({
-      clock,
-      tcp: sender.services.tcp,
-      storage: sender.services.storage,
-    }),
-  );
-  const sameCell = restarted.services.bluetooth.addCell(cell.id).cell;
-  await clock.advanceAsync(6000);
+  const { tcp, storage } = sender.services;
+  const bluetooth = new FakeBluetoothCentral(clock);
+  const sameCell = bluetooth.addCell(cell.id).cell;
+  await startSender(createTestRuntime({ clock, tcp, storage, bluetooth }));
+  await clock.advanceAsync(2000);
   sameCell.sendForces([4, 1]);
   clock.advance(500);
   expect(listSounds().filter(sound => sound === 'horn')).toHaveLength(2);
