@@ -61,7 +61,7 @@ export interface LiveValue {
   measuredRateHz: number | null;
   /** True when the link is up and the cell sends nothing, as when its menu is open. */
   isSilent: boolean;
-  /** The last 30 s, oldest first. An interval without frames has no bucket. */
+  /** The last 30 to 32 s, oldest first. An interval without frames has no bucket. */
   trace: readonly TraceBucket[];
 }
 

@@ -94,11 +94,13 @@ test('the rate is measured from arrival times', () => {
   expect(getValue().measuredRateHz).toBeCloseTo(46.5);
 });
 
-test('the trace holds only the last 30 s', () => {
+test('the trace holds the last 30 to 32 s', () => {
   const { sendForce, clock, getValue } = createDeviceWithForces();
   for (let index = 0; index < 1000; index++) {
     clock.advance(100);
     sendForce('a', 1);
   }
-  expect(getValue().trace[0].t).toBe(70_000);
+  const traceDurationMs = clock.getMonotonicMs() - getValue().trace[0].t;
+  expect(traceDurationMs).toBeGreaterThanOrEqual(30_000);
+  expect(traceDurationMs).toBeLessThanOrEqual(32_000);
 });

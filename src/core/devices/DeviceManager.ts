@@ -10,14 +10,14 @@ import {
   type Slot,
   type Transport,
 } from '../../types/device';
-import type { Reading, Sample } from '../../types/reading';
+import { FLAG_OVERLOAD, type Reading, type Sample } from '../../types/reading';
 import type { Unsubscribe } from '../../types/Unsubscribe';
 import { Emitter } from '../events/Emitter';
 import type { LoadCellLink } from '../links/LoadCellLink';
 import type { RecordStorage } from '../storage/RecordStorage';
 import type { Scheduler } from '../time/Scheduler';
 import { DeviceRegistry } from './DeviceRegistry';
-import { ForceMeter, isOverloaded } from './ForceMeter';
+import { ForceMeter } from './ForceMeter';
 import { LOST_AFTER_MS } from './freshness';
 
 const RETRY_INTERVAL_MS = 5000;
@@ -35,7 +35,8 @@ interface SlotEntry {
   device: Device;
   readonly link: LoadCellLink;
   readonly meter: ForceMeter;
-  lostAtMs: number;
+  /** Before the first frame, the time of the connect. */
+  lastFrameAtMs: number;
   retryAtMs: number;
 }
 
@@ -127,7 +128,7 @@ export class DeviceManager {
       },
       link: this.links[transport],
       meter: new ForceMeter(persistentFields.tareOffset),
-      lostAtMs: nowMs + CONNECT_TIMEOUT_MS,
+      lastFrameAtMs: nowMs,
       retryAtMs: nowMs + RETRY_INTERVAL_MS,
     };
     this.entries.set(id, entry);
@@ -228,8 +229,9 @@ export class DeviceManager {
     if (entry === undefined || entry.device.state === 'disconnected') {
       return;
     }
-    const netKn = entry.meter.addReading(reading);
-    entry.lostAtMs = reading.t + LOST_AFTER_MS;
+    const isOverloaded = (reading.flags & FLAG_OVERLOAD) !== 0;
+    const netKn = entry.meter.addReading(reading, isOverloaded);
+    entry.lastFrameAtMs = reading.t;
     if (entry.device.state !== 'connected') {
       this.setState(entry, 'connected');
     }
@@ -240,7 +242,7 @@ export class DeviceManager {
       grossKn: reading.force,
       netKn,
       batteryPct: reading.battery,
-      isOverloaded: isOverloaded(reading),
+      isOverloaded,
       nominalRateHz: reading.nominalRateHz,
     });
   }
@@ -250,7 +252,10 @@ export class DeviceManager {
     if (state === 'disconnected') {
       return;
     }
-    const hasTimedOut = state !== 'lost' && nowMs >= entry.lostAtMs;
+    const timeoutMs =
+      state === 'connecting' ? CONNECT_TIMEOUT_MS : LOST_AFTER_MS;
+    const hasTimedOut =
+      state !== 'lost' && nowMs - entry.lastFrameAtMs >= timeoutMs;
     if (hasTimedOut || (state !== 'connected' && nowMs >= entry.retryAtMs)) {
       entry.retryAtMs = nowMs + RETRY_INTERVAL_MS;
       if (hasTimedOut) {
@@ -321,10 +326,9 @@ function computeLiveValue(
   { device, link, meter }: SlotEntry,
   nowMs: number,
 ): LiveValue {
-  const value = meter.getLiveValue(nowMs);
-  return {
-    ...value,
-    freshness: device.state === 'connected' ? value.freshness : 'none',
-    isSilent: value.freshness !== 'live' && link.isOpen(device.id),
-  };
+  return meter.getLiveValue(
+    nowMs,
+    device.state === 'connected',
+    link.isOpen(device.id),
+  );
 }

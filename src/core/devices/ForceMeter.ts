@@ -1,5 +1,5 @@
 import type { LiveValue } from '../../types/device';
-import { FLAG_OVERLOAD, type Reading } from '../../types/reading';
+import type { Reading } from '../../types/reading';
 import { ForceTrace } from './ForceTrace';
 import { getFreshness, STALE_AFTER_MS } from './freshness';
 
@@ -7,8 +7,9 @@ const RATE_WINDOW_MS = 2000;
 
 /** One device's measurements: its last reading, tare, peak, rate and trace. */
 export class ForceMeter {
-  lastReading: Reading | null = null;
+  private lastReading: Reading | null = null;
   private peakKn: number | null = null;
+  private isOverloaded = false;
   private isPeakLowerBound = false;
   private readonly trace = new ForceTrace();
   private rateWindowStartMs = 0;
@@ -18,11 +19,12 @@ export class ForceMeter {
   constructor(private tareKn: number) {}
 
   /** Returns the net force. */
-  addReading(reading: Reading): number {
+  addReading(reading: Reading, isOverloaded: boolean): number {
     const netKn = reading.force - this.tareKn;
     this.countFrame(reading.t);
     this.lastReading = reading;
-    this.updatePeak(reading);
+    this.isOverloaded = isOverloaded;
+    this.updatePeak(netKn);
     this.trace.addForce(reading.t, netKn);
     return netKn;
   }
@@ -45,15 +47,20 @@ export class ForceMeter {
   resetPeak(nowMs: number): void {
     this.peakKn = null;
     this.isPeakLowerBound = false;
-    if (this.lastReading && this.getLiveGrossKn(nowMs) !== null) {
-      this.updatePeak(this.lastReading);
+    const grossKn = this.getLiveGrossKn(nowMs);
+    if (grossKn !== null) {
+      this.updatePeak(grossKn - this.tareKn);
     }
   }
 
-  getLiveValue(nowMs: number): Omit<LiveValue, 'isSilent'> {
+  getLiveValue(
+    nowMs: number,
+    isConnected: boolean,
+    isLinkOpen: boolean,
+  ): LiveValue {
     const reading = this.lastReading;
     const ageMs = reading && nowMs - reading.t;
-    const freshness = getFreshness(ageMs);
+    const freshness = isConnected ? getFreshness(ageMs) : 'none';
     return {
       freshness,
       lastValue: reading && reading.force - this.tareKn,
@@ -61,22 +68,22 @@ export class ForceMeter {
       ageMs,
       peak: this.peakKn,
       isPeakLowerBound: this.isPeakLowerBound,
-      isOverloaded:
-        reading !== null && freshness !== 'none' && isOverloaded(reading),
+      isOverloaded: this.isOverloaded && freshness !== 'none',
       batteryPct: reading && reading.battery,
       unit: reading && reading.unit,
       cellZeroKn: reading?.cellZeroKn ?? 0,
       measuredRateHz: freshness === 'live' ? this.measuredRateHz : null,
+      isSilent: isLinkOpen && freshness !== 'live',
       trace: this.trace.getBuckets(),
     };
   }
 
-  private updatePeak(reading: Reading): void {
-    const magnitudeKn = Math.abs(reading.force - this.tareKn);
+  private updatePeak(netKn: number): void {
+    const magnitudeKn = netKn < 0 ? -netKn : netKn;
     if (this.peakKn === null || magnitudeKn > this.peakKn) {
       this.peakKn = magnitudeKn;
     }
-    if (isOverloaded(reading)) {
+    if (this.isOverloaded) {
       this.isPeakLowerBound = true;
     }
   }
@@ -94,8 +101,4 @@ export class ForceMeter {
       this.rateWindowFrameCount = 0;
     }
   }
-}
-
-export function isOverloaded(reading: Reading): boolean {
-  return (reading.flags & FLAG_OVERLOAD) !== 0;
 }

@@ -2,6 +2,8 @@ import type { TraceBucket } from '../../types/device';
 
 export const TRACE_DURATION_MS = 30_000;
 const BUCKET_DURATION_MS = 100;
+/** Old buckets are dropped in bulk, because `shift` is slow on Hermes. */
+const TRIM_INTERVAL_MS = 2000;
 
 /** The recent extremes of a force, for sparklines and the live chart. Its size is bounded. */
 export class ForceTrace {
@@ -41,8 +43,9 @@ export class ForceTrace {
     if (this.openBucket) {
       buckets.push(this.openBucket);
     }
-    while (buckets.length > 0 && buckets[0].t < t - TRACE_DURATION_MS) {
-      buckets.shift();
+    const startMs = t - TRACE_DURATION_MS;
+    if (buckets.length > 0 && buckets[0].t < startMs - TRIM_INTERVAL_MS) {
+      this.closedBuckets = buckets.filter(bucket => bucket.t >= startMs);
     }
     this.openBucket = {
       t: Math.floor(t / BUCKET_DURATION_MS) * BUCKET_DURATION_MS,
