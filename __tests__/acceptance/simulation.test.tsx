@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { Picker } from '@react-native-picker/picker';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { startSteadySimulators } from '../support/cells';
 import { createTestRuntime } from '../support/createTestRuntime';
 import { press, renderApp, runInAct, typeText } from '../support/renderApp';
@@ -27,7 +28,11 @@ test('one tap on a fresh install starts four devices labelled SIM', async () => 
 
 test('an edit applies at once, to the chosen device only', async () => {
   const { listForces } = await openSimulation();
-  await press('Simulator 2', 'radio');
+  await press(/^Device to edit/);
+  await runInAct(() =>
+    fireEvent(screen.UNSAFE_getByType(Picker), 'valueChange', 'sim-2', 1),
+  );
+  await press('Done');
   await typeText('Base', '4,5');
   expect(await listForces()).toEqual([1, 4.5]);
   expect(screen.getByText('4.50')).toBeVisible();

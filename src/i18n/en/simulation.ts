@@ -15,8 +15,8 @@ export const simulation = {
     drop: 'Drop',
   },
   presetHints: {
-    steady: 'Holds the base force. Changes apply at once.',
-    sine: 'Swings around the base force. Changes apply at once.',
+    steady: 'Holds the base. Changes apply at once.',
+    sine: 'Swings around the base. Changes apply at once.',
     rampAndHold:
       'Rises from the base by the amplitude in one period, then holds. Tap the preset to start again.',
     drop: 'Once a period, goes slack and is caught with a shock of the amplitude above the base.',
@@ -32,7 +32,7 @@ export const simulation = {
     minutesPerBatteryPct: 'Loses 1% every',
   },
   units: { seconds: 's', minutes: 'min', percent: '%' },
-  signalAndBattery: 'Signal and battery',
+  batteryAndSignal: 'Battery and signal',
   dropSignal: 'Drop the signal',
   dropSignalHint: 'The device is lost after 3 seconds',
   rate: 'Rate',

@@ -5,9 +5,13 @@ import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '../../components/AppText';
 import { BatteryLevel } from '../../components/BatteryLevel';
 import { IconLabel } from '../../components/IconLabel';
+import { useContentSize } from '../../hooks/useContentSize';
 import { useLiveStore } from '../../hooks/useLiveValue';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { Device, LiveValue } from '../../types/device';
+
+/** On a narrower screen the line would wrap. */
+const MIN_WIDTH_WITH_TRANSPORT = 360;
 
 const CONDITION_STYLES = {
   connecting: { icon: 'link', color: 'textSecondary' },
@@ -30,6 +34,8 @@ interface DeviceStatusProps {
 export function DeviceStatus(props: DeviceStatusProps): ReactElement {
   const { t } = useTranslation();
   const { id, transport } = props.device;
+  const hasRoomForTransport =
+    useContentSize().width >= MIN_WIDTH_WITH_TRANSPORT;
   const { condition, batteryPct = null } =
     useLiveStore(
       useRuntime().devices.liveStore,
@@ -48,9 +54,11 @@ export function DeviceStatus(props: DeviceStatusProps): ReactElement {
   }
   return (
     <View style={styles.line}>
-      <AppText variant="caption" color="textSecondary">
-        {t(`devices.transports.${transport}`)}
-      </AppText>
+      {hasRoomForTransport && (
+        <AppText variant="caption" color="textSecondary">
+          {t(`devices.transports.${transport}`)}
+        </AppText>
+      )}
       <BatteryLevel batteryPct={batteryPct} />
     </View>
   );

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Card } from '../../components/Card';
+import { PickerRow } from '../../components/PickerRow';
 import { PillSelector } from '../../components/PillSelector';
 import { NumberField } from '../../components/TextField';
 import { ToggleRow } from '../../components/Toggle';
@@ -93,7 +94,11 @@ export function ParameterForm({
           {renderField('spikeIntervalSeconds', t('simulation.units.seconds'))}
         </View>
       </Card>
-      <Card title={t('simulation.signalAndBattery')}>
+      <Card title={t('simulation.batteryAndSignal')}>
+        <View style={styles.fields}>
+          {renderField('initialBatteryPct', t('simulation.units.percent'))}
+          {renderField('minutesPerBatteryPct', t('simulation.units.minutes'))}
+        </View>
         <ToggleRow
           icon="link-slash"
           title={t('simulation.dropSignal')}
@@ -103,9 +108,9 @@ export function ParameterForm({
             simLink.updateParameters(deviceId, { isSignalDropped })
           }
         />
-        <CardNote text={t('simulation.rate')} />
-        <PillSelector
-          accessibilityLabel={t('simulation.rate')}
+        <PickerRow
+          icon="stopwatch"
+          title={t('simulation.rate')}
           value={parameters.rateHz}
           onChange={rateHz => simLink.updateParameters(deviceId, { rateHz })}
           options={SIMULATION_RATES_HZ.map(rateHz => ({
@@ -113,10 +118,6 @@ export function ParameterForm({
             label: t('simulation.rateOption', { rateHz }),
           }))}
         />
-        <View style={styles.fields}>
-          {renderField('initialBatteryPct', t('simulation.units.percent'))}
-          {renderField('minutesPerBatteryPct', t('simulation.units.minutes'))}
-        </View>
       </Card>
     </>
   );

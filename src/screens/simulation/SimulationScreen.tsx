@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Card } from '../../components/Card';
+import { PickerRow } from '../../components/PickerRow';
 import { PillSelector } from '../../components/PillSelector';
 import { Screen } from '../../components/Screen';
 import { SIMULATORS } from '../../core/links/simulation/simulators';
@@ -53,9 +54,10 @@ export function SimulationScreen({
         />
       </Card>
       {count > 1 && (
-        <Card title={t('simulation.chooseDevice')}>
-          <PillSelector
-            accessibilityLabel={t('simulation.chooseDevice')}
+        <Card>
+          <PickerRow
+            icon="sliders"
+            title={t('simulation.chooseDevice')}
             value={selectedId}
             onChange={id => setChosenId(id)}
             options={simulators.map(({ id, name }) => ({
