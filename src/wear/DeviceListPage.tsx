@@ -51,11 +51,11 @@ export function DeviceListPage({
 }
 
 const styles = StyleSheet.create({
-  page: { gap: 4, paddingHorizontal: 18, paddingVertical: 32 },
+  page: { gap: 4, paddingHorizontal: 20, paddingVertical: 26 },
   row: {
     alignSelf: 'stretch',
     minHeight: MIN_TOUCH_SIZE,
-    paddingHorizontal: 10,
+    paddingHorizontal: 8,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

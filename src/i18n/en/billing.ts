@@ -14,7 +14,7 @@ export const billing = {
     },
     multilog: {
       name: 'Multi-Log',
-      description: 'Record all four devices at the same time.',
+      description: 'Record all four devices at once.',
     },
     wifi: {
       name: 'WiFi',

@@ -3,8 +3,8 @@ export const calculations = {
     sum: 'Sum',
     difference: 'Difference',
     average: 'Average',
-    min: 'Minimum',
-    max: 'Maximum',
+    min: 'Min',
+    max: 'Max',
   },
   formulas: {
     average: 'Average of {{slots}}',
