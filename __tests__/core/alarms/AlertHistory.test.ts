@@ -52,6 +52,20 @@ test('a banner stays after the force drops, with the extreme of all its triggers
   ]);
 });
 
+test('a banner does not show a gross extreme as the net one after its rule is edited', () => {
+  const { alarms, devices, sendForce, listAlerts } = createAlarmHarness();
+  const { id } = alarms.addRule('north', { threshold: 3 });
+  sendForce('north', 10);
+  devices.tare('north');
+
+  alarms.updateRule(id, { basis: 'net' });
+  sendForce('north', 14);
+
+  expect(listAlerts()).toMatchObject([
+    { message: { basis: 'net' }, extremeKn: 4 },
+  ]);
+});
+
 test('an alarm that is open at a crash keeps its entry and its banner', () => {
   const { alarms, storage, sendForce } = createAlarmHarness();
   alarms.addRule('north', { threshold: 3 });

@@ -66,7 +66,7 @@ test('an alarm from the background is announced on return', async () => {
   await runInAct(() => services.appLifecycle.setForeground(true));
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-    'East leg: peak 11.00 kN. Over 10.00 kN for 0 s.',
+    'East leg: peak\u00a011.00\u00a0kN. Over 10.00 kN for 0 s.',
   );
 });
 

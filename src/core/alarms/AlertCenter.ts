@@ -6,7 +6,11 @@ import type { Scheduler } from '../time/Scheduler';
 import type { AlertChannels } from './AlertChannels';
 import type { AlertHistory } from './AlertHistory';
 import type { AlertRequest } from './AlertRequest';
-import { chooseExtremeKn, summarizeAlerts } from './alertSummary';
+import {
+  areForcesComparable,
+  chooseExtremeKn,
+  summarizeAlerts,
+} from './alertSummary';
 
 const REPEAT_INTERVAL_MS = 5000;
 const DURATION_UPDATE_INTERVAL_MS = 1000;
@@ -71,7 +75,11 @@ export class AlertCenter {
     this.resolve(request.key, atMs);
     const previous = this.episodes.get(request.key);
     const windowMs = GROUPING_WINDOWS_MS[request.kind];
-    if (previous && atMs - (previous.endedAtMs ?? atMs) < windowMs) {
+    if (
+      previous &&
+      atMs - (previous.endedAtMs ?? atMs) < windowMs &&
+      areForcesComparable(previous.request.message, request.message)
+    ) {
       previous.request = request;
       previous.endedAtMs = null;
       previous.occurrenceCount++;

@@ -24,6 +24,20 @@ export function chooseExtremeKn(
   return Math.abs(secondKn) > Math.abs(firstKn) ? secondKn : firstKn;
 }
 
+/** False after a rule's direction or basis was edited, when the extremes of its alarms cannot be combined. */
+export function areForcesComparable(
+  first: AlertMessage,
+  second: AlertMessage,
+): boolean {
+  if ('title' in first || 'title' in second) {
+    return true;
+  }
+  return (
+    first.direction === second.direction &&
+    (first.basis === 'net') === (second.basis === 'net')
+  );
+}
+
 /** One alert for each key that has unacknowledged `entries`, which are newest first. The most urgent comes first. */
 export function summarizeAlerts(entries: readonly HistoryEntry[]): Alert[] {
   const alerts = new Map<string, Alert>();
@@ -44,6 +58,8 @@ function addOlderEntry(alert: Alert, entry: HistoryEntry): Alert {
   return {
     ...alert,
     occurrenceCount: alert.occurrenceCount + entry.occurrenceCount,
-    extremeKn: chooseExtremeKn(alert.message, alert.extremeKn, entry.extremeKn),
+    extremeKn: areForcesComparable(alert.message, entry.message)
+      ? chooseExtremeKn(alert.message, alert.extremeKn, entry.extremeKn)
+      : alert.extremeKn,
   };
 }

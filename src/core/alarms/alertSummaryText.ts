@@ -13,6 +13,9 @@ import {
   getMessageUnit,
 } from './alarmText';
 
+/** Keeps a force and its unit on one line. */
+const NO_BREAK_SPACE = '\u00a0';
+
 export function formatBannerText(alert: Alert, unit: ForceUnit): TextMessage {
   return {
     title: formatAlertTitle(alert, unit),
@@ -56,7 +59,7 @@ function formatAlertTitle(
       extremeKn ?? message.forceKn,
       getMessageUnit(message, displayUnit),
       message.basis,
-    ),
+    ).replace(' ', NO_BREAK_SPACE),
   });
 }
 

@@ -15,6 +15,7 @@ export const alarmScreens = {
     noDeviceRules: 'No alarms on this device',
     noCalculationRules: 'No alarms on this calculation',
     notConnected: 'Not connected',
+    lost: 'No signal',
     triggered: 'Triggered',
     acknowledged: 'Acknowledged',
     repeats: 'repeats',
@@ -25,7 +26,7 @@ export const alarmScreens = {
     notificationsOff: 'Notifications are off. Only in-app alerts will fire.',
     faultAlerts: 'Fault alerts',
     faultAlertsHint:
-      'Lost signal, low battery or Bluetooth off, for a device with an alarm or a log',
+      'Lost signal or low battery on a device with an alarm or log',
     monitoringAid:
       'Tautline is a monitoring aid. It is not an overload protection device and cannot stop a lift.',
     empty: {
@@ -81,8 +82,8 @@ export const alarmScreens = {
   },
   banner: {
     extremes: {
-      above: '{{name}}: peak {{force}}',
-      below: '{{name}}: lowest {{force}}',
+      above: '{{name}}: peak\u00a0{{force}}',
+      below: '{{name}}: lowest\u00a0{{force}}',
     },
     ongoing: {
       above: 'Over {{force}} for {{duration}}',

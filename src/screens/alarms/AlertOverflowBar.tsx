@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { ButtonRow } from '../../components/ButtonRow';
 import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
 import { PillButton } from '../../components/PillButton';
 import { Touchable } from '../../components/Touchable';
 import { useRuntime } from '../../hooks/useRuntime';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { MIN_TOUCH_SIZE, RADIUS } from '../../theme/metrics';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/metrics';
 import type { Alert } from '../../types/alert';
 
 interface AlertOverflowBarProps {
@@ -28,20 +29,20 @@ export function AlertOverflowBar({
   const styles = useStyles();
   if (isExpanded) {
     return (
-      <ButtonRow>
-        <PillButton
-          label={t('alarms.banner.showFewer')}
-          variant="secondary"
-          size="small"
-          onPress={onToggle}
-        />
+      <View style={styles.actions}>
         <PillButton
           label={t('alarms.banner.acknowledgeAll')}
           variant="secondary"
           size="small"
+          style={styles.fill}
           onPress={() => alerts.acknowledgeAll()}
         />
-      </ButtonRow>
+        <IconButton
+          icon="chevron-down"
+          accessibilityLabel={t('alarms.banner.showFewer')}
+          onPress={onToggle}
+        />
+      </View>
     );
   }
   const hasAlarm = overflow.some(({ kind }) => kind === 'alarm');
@@ -66,7 +67,7 @@ export function AlertOverflowBar({
         variant="captionStrong"
         color={color}
         numberOfLines={2}
-        style={styles.label}
+        style={styles.fill}
       >
         {label}
       </AppText>
@@ -87,5 +88,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.warningTint,
   },
   alarmBar: { backgroundColor: colors.dangerFill },
-  label: { flex: 1 },
+  actions: { flexDirection: 'row', gap: SPACING.rowGap },
+  fill: { flex: 1 },
 }));

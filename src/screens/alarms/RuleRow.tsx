@@ -45,7 +45,14 @@ export function RuleRow({ rule, target }: RuleRowProps): ReactElement {
     <Row
       title={limit}
       accent={stateLabel ? 'danger' : isArmed ? 'accent' : 'border'}
-      badge={stateLabel && <Badge label={stateLabel} color="danger" />}
+      badge={
+        <>
+          {stateLabel && <Badge label={stateLabel} color="danger" />}
+          {rule.enabled && target.isLost && (
+            <Badge label={t('alarms.list.lost')} color="warning" />
+          )}
+        </>
+      }
       accessibilityLabel={[t('alarms.list.editRule', labelValues), stateLabel]
         .filter(Boolean)
         .join(', ')}
