@@ -1,4 +1,5 @@
 import type { FakeStorage } from '../../dev/fakes/FakeStorage';
+import { BleLink } from '../../src/core/links/BleLink';
 import { wireAlarms } from '../../src/runtime/wireAlarms';
 import { wireBilling } from '../../src/runtime/wireBilling';
 import { wireCalculations } from '../../src/runtime/wireCalculations';
@@ -9,7 +10,11 @@ import { createDeviceHarness } from './createDeviceHarness';
 /** Alarms on mock links, with the devices `north` and `east` connecting. Forces are not quantized. */
 export function createAlarmHarness(storage?: FakeStorage) {
   const base = createDeviceHarness(storage);
-  const withBilling = { ...base, ...wireBilling(base) };
+  const withBilling = {
+    ...base,
+    ...wireBilling(base),
+    bleLink: new BleLink(base),
+  };
   const withCalculations = { ...withBilling, ...wireCalculations(withBilling) };
   const harness = { ...withCalculations, ...wireAlarms(withCalculations) };
   const events: AlarmEvent[] = [];

@@ -19,7 +19,9 @@ export interface AlarmsFeature {
 }
 
 export function wireAlarms(
-  runtime: Foundation & Pick<DevicesFeature, 'devices'> & CalculationsFeature,
+  runtime: Foundation &
+    Pick<DevicesFeature, 'devices' | 'bleLink'> &
+    CalculationsFeature,
 ): AlarmsFeature {
   const { services, records, scheduler, devices, calculations } = runtime;
   const notificationAccess = new NotificationAccess(services);

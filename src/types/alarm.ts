@@ -32,7 +32,6 @@ const alarmRuleSchema = ruleSettingsSchema.extend({
 
 export type RuleSettings = z.infer<typeof ruleSettingsSchema>;
 export type AlarmRule = z.infer<typeof alarmRuleSchema>;
-export type AlarmDirection = AlarmRule['direction'];
 
 /** `triggered` and `acknowledged` both last until the rule rearms. */
 export type AlarmState = 'idle' | 'triggered' | 'acknowledged';

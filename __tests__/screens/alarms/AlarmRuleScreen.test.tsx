@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import type { RuleSettings } from '../../../src/types/alarm';
+import { EMPTY_CELL_DETAILS } from '../../../src/types/cell';
 import { connectFakeCell } from '../../support/cells';
 import { createTestRuntime } from '../../support/createTestRuntime';
 import {
@@ -144,4 +145,18 @@ test('leaving with typed text asks first', async () => {
   await press('Back');
 
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+});
+
+test("the form warns when the threshold exceeds the cell's capacity", async () => {
+  const { runtime, cell } = await openRuleForm();
+  await runInAct(() =>
+    runtime.cells.saveDetails(cell.id, {
+      ...EMPTY_CELL_DETAILS,
+      capacityKn: 30,
+    }),
+  );
+
+  await typeText('Threshold', '35');
+
+  expect(screen.getByText(/35.00 kN.*capacity.*30.00 kN/)).toBeVisible();
 });

@@ -1,6 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
 import { translate } from '../../i18n';
-import type { Services } from '../../services/Services';
 import {
   createFaultAlertStore,
   type FaultAlertStoreState,
@@ -8,8 +7,8 @@ import {
 import { FAULT_ALERTS_RECORD, type FaultKind } from '../../types/alarm';
 import type { Calculation } from '../../types/calculation';
 import type { Device } from '../../types/device';
-import type { Unsubscribe } from '../../types/Unsubscribe';
 import { LOST_AFTER_MS, STALE_AFTER_MS } from '../devices/freshness';
+import type { BleLink } from '../links/BleLink';
 import type { RecordStorage } from '../storage/RecordStorage';
 import type { Scheduler } from '../time/Scheduler';
 import type { AlarmManager } from './AlarmManager';
@@ -32,9 +31,9 @@ interface Fault {
 interface Dependencies extends TargetSources {
   alarms: AlarmManager;
   alerts: AlertCenter;
+  bleLink: Pick<BleLink, 'store'>;
   records: RecordStorage;
   scheduler: Scheduler;
-  services: Pick<Services, 'bluetooth'>;
 }
 
 /**
@@ -46,15 +45,17 @@ export class FaultMonitor {
   private activeKeys = new Set<string>();
   private recordingIds: readonly string[] = [];
   private unavailableSinceMs = new Map<string, number>();
-  private isBluetoothOff = false;
-  private bluetoothSubscription: Unsubscribe | null = null;
 
   constructor(private readonly dependencies: Dependencies) {
     const { records, scheduler } = dependencies;
     this.store = createFaultAlertStore(
       records.read(FAULT_ALERTS_RECORD)?.isEnabled ?? true,
     );
-    scheduler.onPublish(nowMs => this.updateAlerts(nowMs));
+    scheduler.onPublish(nowMs => {
+      if (this.activeKeys.size > 0 || this.isFaultPossible()) {
+        this.updateAlerts(nowMs);
+      }
+    });
   }
 
   setEnabled(isEnabled: boolean): void {
@@ -64,6 +65,21 @@ export class FaultMonitor {
 
   setRecordingDevices(deviceIds: readonly string[]): void {
     this.recordingIds = deviceIds;
+  }
+
+  /** A cheap test that skips the full one in the usual case. */
+  private isFaultPossible(): boolean {
+    const { calculations, devices } = this.dependencies;
+    return (
+      this.isBluetoothOff() ||
+      calculations.listCalculations().length > 0 ||
+      devices
+        .listDevices()
+        .some(
+          ({ id, state }) =>
+            state === 'lost' || this.getBatteryPct(id) <= LOW_BATTERY_PCT,
+        )
+    );
   }
 
   private updateAlerts(nowMs: number): void {
@@ -94,15 +110,11 @@ export class FaultMonitor {
       ...this.findSignalFault(device),
       ...this.findBatteryFault(device),
     ]);
-    if (devices.some(device => device.transport === 'ble')) {
-      // Not subscribed at launch, because that would show the iOS Bluetooth prompt.
-      this.bluetoothSubscription ??=
-        this.dependencies.services.bluetooth.onStateChange(state => {
-          this.isBluetoothOff = state === 'off';
-        });
-      if (this.isBluetoothOff) {
-        faults.push({ kind: 'bluetoothOff' });
-      }
+    if (
+      this.isBluetoothOff() &&
+      devices.some(({ transport }) => transport === 'ble')
+    ) {
+      faults.push({ kind: 'bluetoothOff' });
     }
     return faults;
   }
@@ -111,13 +123,12 @@ export class FaultMonitor {
   private findSignalFault({ id, state, transport }: Device): Fault[] {
     const fault: Fault = { kind: 'signalLost', targetId: id };
     const isExplained =
-      transport === 'ble' && this.isBluetoothOff && !this.isActive(fault);
+      transport === 'ble' && this.isBluetoothOff() && !this.isActive(fault);
     return state === 'lost' && !isExplained ? [fault] : [];
   }
 
   private findBatteryFault({ id }: Device): Fault[] {
-    const { values } = this.dependencies.devices.liveStore.getState();
-    const batteryPct = values[id]?.batteryPct ?? Infinity;
+    const batteryPct = this.getBatteryPct(id);
     const fault: Fault = { kind: 'lowBattery', targetId: id, batteryPct };
     const isLow = this.isActive(fault)
       ? batteryPct < RECOVERED_BATTERY_PCT
@@ -176,6 +187,16 @@ export class FaultMonitor {
     if (targetId !== undefined) {
       alarms.events.emit({ type: 'fault', fault: kind, targetId, t });
     }
+  }
+
+  /** Infinity before the first frame. */
+  private getBatteryPct(deviceId: string): number {
+    const { values } = this.dependencies.devices.liveStore.getState();
+    return values[deviceId]?.batteryPct ?? Infinity;
+  }
+
+  private isBluetoothOff(): boolean {
+    return this.dependencies.bleLink.store.getState().state === 'off';
   }
 
   private hasEnabledRule(targetId: string): boolean {

@@ -13,6 +13,7 @@ import type {
 import { getRearmKn } from '../../core/alarms/ruleSettings';
 import { formatForceWithUnit } from '../../core/units/force';
 import { ALARM_DIRECTIONS, FORCE_BASES } from '../../types/alarm';
+import { CellWarnings } from '../cells/CellWarnings';
 import { LiveForceRow } from './LiveForceRow';
 import { TargetCard } from './TargetCard';
 import type { AlarmTarget } from './useAlarmTargets';
@@ -55,6 +56,11 @@ export function RuleLimitFields({
         name="threshold"
         label={t('alarms.form.threshold')}
         unit={unit}
+      />
+      <CellWarnings
+        deviceId={target.id}
+        forceKn={draft?.threshold}
+        basis={basis.value}
       />
       <NumberField
         control={control}
