@@ -12,7 +12,7 @@ import { MIN_TOUCH_SIZE } from '../theme/metrics';
 import type { WatchAction } from '../types/watch';
 
 /** The width of a 192-point round display at about a sixth of its height. */
-export const NARROW_WIDTH = 136;
+const NARROW_WIDTH = 136;
 
 export interface CommandProps {
   /** True while a command awaits the phone's answer. */

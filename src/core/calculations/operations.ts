@@ -1,6 +1,6 @@
 import type { Calculation, CalculationOp } from '../../types/calculation';
 
-export function sumForces(forcesKn: readonly number[]): number {
+function sumForces(forcesKn: readonly number[]): number {
   let sumKn = 0;
   for (let index = 0; index < forcesKn.length; index++) {
     sumKn += forcesKn[index];
