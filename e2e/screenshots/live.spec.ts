@@ -55,7 +55,7 @@ test('Live with simulators', async ({ page }) => {
     tablet: true,
   });
   await page.setViewportSize(VIEWPORTS.desktop);
-  await page.waitForTimeout(1000);
+  await expect(page.getByTestId('app-content')).toHaveCSS('width', '390px');
   await page.screenshot({ path: 'screenshots/preview-desktop.png' });
 });
 

@@ -7,6 +7,7 @@ const SIZES = {
   small: { fontSize: 16, unitFontSize: 12 },
   medium: { fontSize: 20, unitFontSize: 12 },
   large: { fontSize: 28, unitFontSize: 13 },
+  compactTile: { fontSize: 36, unitFontSize: 12 },
   tile: { fontSize: 46, unitFontSize: 13 },
   compactHero: { fontSize: 76, unitFontSize: 17 },
   hero: { fontSize: 112, unitFontSize: 20 },

@@ -10,7 +10,7 @@ interface ProgressBarProps {
   fraction: number;
   color?: ColorRole;
   height?: number;
-  /** The position of a tick across the bar, 0 to 1. */
+  /** The position of a tick across the bar. From 1 upward, it is not drawn. */
   markerFraction?: number;
   /** Without it, screen readers skip the bar. */
   accessibilityLabel?: string;
@@ -46,7 +46,7 @@ export function ProgressBar({
           { width: formatLength(fraction), backgroundColor: colors[color] },
         ]}
       />
-      {markerFraction !== undefined && (
+      {markerFraction !== undefined && markerFraction < 1 && (
         <View style={[styles.marker, { left: formatLength(markerFraction) }]} />
       )}
     </View>

@@ -5,7 +5,7 @@ import { useSetting } from '../hooks/useSetting';
 import { createPaperTheme } from '../theme/libraryThemes';
 import { ThemeContext, THEMES } from '../theme/useTheme';
 
-/** Follows the system's color scheme until the user chooses one. */
+/** Follows the system's color scheme until the user chooses one. PaperProvider also provides the safe area. */
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   const preference = useSetting('theme');
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';

@@ -30,6 +30,8 @@ import { TileHeader } from './TileHeader';
 const PADDING = 11;
 const BORDER_WIDTH = 1;
 const SPARKLINE_HEIGHT = 42;
+/** A narrower tile drops its sparkline, so that a small phone shows all four forces at once. */
+const MIN_REGULAR_WIDTH = 150;
 
 interface DeviceTileProps extends DeviceSnapshot {
   /** Without it, the tile is read-only. */
@@ -49,6 +51,7 @@ export function DeviceTile({
   const { colors } = useTheme();
   const unit = useSetting('unit');
   const width = useTileWidth();
+  const isCompact = width < MIN_REGULAR_WIDTH;
 
   const { device, value, alarm } = snapshot;
   const forceKn = value?.lastValue ?? null;
@@ -80,23 +83,27 @@ export function DeviceTile({
         unit={unit}
         freshness={freshness}
         isLowerBound={value?.isOverloaded}
-        size="tile"
+        size={isCompact ? 'compactTile' : 'tile'}
         color={fillColor}
         maxWidth={width - 2 * (PADDING + BORDER_WIDTH)}
       />
-      <View style={styles.history}>
-        {value && freshness !== 'none' ? (
+      {value && freshness !== 'none' ? (
+        !isCompact && (
           <LiveSparkline
             value={value}
             color={colors[fillColor ?? getSlotColorRole(device.slot)]}
             height={SPARKLINE_HEIGHT}
           />
-        ) : (
-          <AppText variant="caption" color={fillColor ?? 'textSecondary'}>
-            {describeMissingValue(snapshot, unit)}
-          </AppText>
-        )}
-      </View>
+        )
+      ) : (
+        <AppText
+          variant="caption"
+          color={fillColor ?? 'textSecondary'}
+          style={!isCompact && styles.explanation}
+        >
+          {describeMissingValue(snapshot, unit)}
+        </AppText>
+      )}
       <ProgressBar
         fraction={freshness === 'live' ? (alarm.fraction ?? 0) : 0}
         color={fillColor ?? limitStatus?.color}
@@ -112,7 +119,12 @@ export function DeviceTile({
   );
 
   const testID = `tile-${device.slot}`;
-  const style = [styles.tile, variant && styles[variant], { width }];
+  const style = [
+    styles.tile,
+    isCompact && styles.compact,
+    variant && styles[variant],
+    { width },
+  ];
   if (onPress && !onDismiss) {
     const accessibilityLabel = [
       formatTargetLabel(device.name, isSimulated),
@@ -157,7 +169,8 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.card,
     backgroundColor: colors.surface,
   },
+  compact: { gap: 3, paddingVertical: 8 },
   lost: { backgroundColor: colors.elevated },
   alarm: { borderColor: colors.dangerFill, backgroundColor: colors.dangerFill },
-  history: { minHeight: SPARKLINE_HEIGHT },
+  explanation: { minHeight: SPARKLINE_HEIGHT },
 }));

@@ -75,7 +75,7 @@ export function TileDetails({
 }
 
 const styles = StyleSheet.create({
-  details: { flexGrow: 1, justifyContent: 'space-between', gap: 12 },
+  details: { flexGrow: 1, justifyContent: 'space-between', gap: 8 },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -8,6 +8,7 @@ import { useDevices } from '../../hooks/useDevices';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import type { ScreenProps } from '../../types/navigation';
+import { CellWarnings } from '../cells/CellWarnings';
 import { DeviceDots } from './DeviceDots';
 import { LiveReadout } from './LiveReadout';
 import { LogButtons } from './LogButtons';
@@ -74,6 +75,7 @@ export function DashboardScreen({
       <SwipeArea onSwipe={step => selectDevice(deviceIndex + step)}>
         <LiveReadout device={device} />
       </SwipeArea>
+      <CellWarnings deviceId={device.id} />
     </Screen>
   );
 }
