@@ -7,7 +7,7 @@ import { FORCE_UNITS } from './units';
 // stated. `sentAtMs`, `atMs` and `overloadAtMs` are on the sender's monotonic clock.
 
 export const MAX_REMOTE_DEVICE_COUNT = SLOTS.length;
-export const MAX_REMOTE_CALCULATION_COUNT = 12;
+const MAX_REMOTE_CALCULATION_COUNT = 12;
 export const MAX_TRIGGERS_PER_TARGET = 8;
 /** Leaves room for the suffix of a duplicate name. A longer name is cut. */
 export const MAX_REMOTE_NAME_LENGTH = 60;

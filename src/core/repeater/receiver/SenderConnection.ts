@@ -11,7 +11,7 @@ import { CLOSE_CODES } from '../webSocket/frames';
 import { parseMessage } from './parseMessage';
 import { SenderClock } from './SenderClock';
 
-export const UNREACHABLE_AFTER_MS = 5000;
+const UNREACHABLE_AFTER_MS = 5000;
 const RETRY_INTERVAL_MS = 1000;
 
 export type ConnectionStatus = Exclude<ReceiverStatus, 'off'>;

@@ -2,7 +2,7 @@ import { encodeTextFrame } from '../webSocket/frames';
 import type { ServerConnection } from '../webSocket/ServerConnection';
 import type { MessageSchedule } from './MessageSchedule';
 
-export const MAX_MESSAGES_PER_SECOND = 20;
+const MAX_MESSAGES_PER_SECOND = 20;
 const HELLO_FRAME = encodeTextFrame(JSON.stringify({ type: 'hello' }));
 
 /** Sends each client at most one message a tick. All clients share one schedule, so a message is encoded once. */
