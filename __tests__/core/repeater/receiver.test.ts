@@ -97,6 +97,14 @@ describe('values', () => {
     expect(getFirstDevice().value.freshness).toBe('stale');
   });
 
+  test('keeps values live when the network delivers in batches', () => {
+    receiver.services.tcp.batchReads(clock, 300);
+    clock.advance(5000);
+    expect(
+      receiver.getState().devices.map(({ value }) => value.freshness),
+    ).toEqual(Array(4).fill('live'));
+  });
+
   test('a removed device disappears', () => {
     sender.runtime.devices.disconnect('sim-4');
     clock.advance(200);

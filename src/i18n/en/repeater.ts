@@ -5,6 +5,7 @@ export const repeater = {
   keepAwake: 'Keep screen on',
   keepAwakeHint: 'While this screen is open',
   address: {
+    hostPlaceholder: 'Such as 192.168.1.20',
     hostRequired: 'Enter an IP address.',
     invalidIpAddress:
       'An IP address has four numbers from 0 to 255, such as 192.168.1.20.',
@@ -56,7 +57,6 @@ export const repeater = {
     description:
       'Join the same WiFi as the sender, then enter the address from its Repeater screen.',
     host: 'Sender’s IP address',
-    hostPlaceholder: 'Such as 192.168.1.20',
     connect: 'Connect',
     disconnect: 'Disconnect',
     changeAddress: 'Edit',
