@@ -91,7 +91,12 @@ test('a zoomed log exports its range as CSV and its chart as a 2x PNG', async ({
   const csv = await downloadFile(page, 'Selected range');
   await press(page, 'Export PNG');
   await expect(page.getByRole('button', { name: 'Share PNG' })).toBeEnabled();
-  const sheet = (await page.getByTestId('png-sheet').boundingBox())!;
+  const sheet = await page
+    .getByTestId('png-sheet')
+    .evaluate(({ clientWidth, clientHeight }) => ({
+      width: clientWidth,
+      height: clientHeight,
+    }));
   const png = await downloadFile(page, 'Share PNG');
 
   const rows = csv.bytes.toString().trimEnd().split('\n');
@@ -102,7 +107,6 @@ test('a zoomed log exports its range as CSV and its chart as a 2x PNG', async ({
   // The IHDR chunk has the width at byte 16 and the height at byte 20.
   expect(png.bytes.readUInt32BE(16)).toBe(2 * sheet.width);
   expect(png.bytes.readUInt32BE(20)).toBe(2 * sheet.height);
-  await test.info().attach(png.name, { body: png.bytes });
 });
 
 test('the whole log exports with every row', async ({ page }) => {

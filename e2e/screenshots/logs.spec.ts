@@ -1,8 +1,10 @@
+import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { scaleLinear } from 'd3-scale';
 import { captureScreenshots } from '../support/captureScreenshots';
 import { storeLog } from '../support/logs';
 import { expect, navigate, openTab, press, test } from '../support/preview';
+import { PROJECT_DIRECTORY } from '../support/previewConfig';
 
 const HOUR_MS = 3_600_000;
 const LIFT_DURATION_MS = 761_000;
@@ -111,9 +113,14 @@ test('Log detail', async ({ page }) => {
   await captureScreenshots(page, 'log-detail', { small: true });
   await press(page, 'Export PNG');
   await captureScreenshots(page, 'log-png', { small: true });
-  await press(page, 'Cancel');
+  const download = page.waitForEvent('download');
+  await press(page, 'Share PNG');
+  await (
+    await download
+  ).saveAs(path.join(PROJECT_DIRECTORY, 'screenshots', 'log-export.png'));
   await page.getByText('No signal from East leg').scrollIntoViewIfNeeded();
   await captureScreenshots(page, 'log-events', { small: true });
+  await press(page, /^East leg: 10.01/);
   await press(page, 'Jump to peak');
   for (let step = 0; step < 4; step++) {
     await press(page, 'Zoom in');
@@ -140,7 +147,7 @@ test('Log detail with four devices and long text', async ({ page }) => {
   await navigate(page, 'LogDetail', { sessionId });
   await captureScreenshots(page, 'log-long', { small: true });
   await page.evaluate(
-    path => window.tautline.services.fileSystem.deletePath(path),
+    csvPath => window.tautline.services.fileSystem.deletePath(csvPath),
     `/data/logs/${sessionId}.csv`,
   );
   await press(page, 'Back');

@@ -86,14 +86,18 @@ export const ForceChart = memo(function ForceChart({
         <Path d={getMarksPath('alarm')} fill={colors.danger} />
         <Path d={getMarksPath('note')} fill={colors.accent} />
         {gaps
-          .filter(({ width }) => width >= estimateLabelWidth(gapLabel))
+          .filter(
+            ({ width }) =>
+              gaps.length === 1 || width >= estimateLabelWidth(gapLabel),
+          )
           .map(({ x, y, width, height }, index) => (
             <ChartLabel
               key={index}
               x={x + width / 2}
               y={y + height - 7}
               anchor="middle"
-              color={colors.text}
+              color={colors.textSecondary}
+              outlineColor={colors.surface}
             >
               {gapLabel}
             </ChartLabel>

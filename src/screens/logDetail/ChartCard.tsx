@@ -19,7 +19,7 @@ import { TaskErrorNotice } from './TaskErrorNotice';
 import { useChartGesture } from './useChartGesture';
 import { useCursorReading } from './useCursorReading';
 import type { LogAnalysis } from './useLogAnalysis';
-import { CHART_COLUMN_COUNT, useLogGeometry } from './useLogGeometry';
+import { useLogGeometry } from './useLogGeometry';
 import { useLogTask } from './useLogTask';
 
 interface ChartCardProps {
@@ -32,6 +32,8 @@ interface ChartCardProps {
 
 /** The gutter, the card's padding and its border. */
 const HORIZONTAL_INSET = SPACING.gutter + SPACING.rowGap + 1;
+/** About one column per point of a phone's plot. */
+const CHART_COLUMN_COUNT = 360;
 const MIN_CHART_HEIGHT = 180;
 const CHART_HEIGHT_RATIO = 0.27;
 

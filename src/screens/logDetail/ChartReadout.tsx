@@ -44,7 +44,12 @@ export function ChartReadout({
           ? formatTime(reading.t, 'milliseconds')
           : t('logDetail.chart.peak')}
       </AppText>
-      <View style={[styles.values, devices.length > 2 && styles.ownLine]}>
+      <View
+        style={[
+          styles.values,
+          devices.length > 2 ? styles.ownLine : styles.besideUnit,
+        ]}
+      >
         {devices.map(({ id, slot }, index) => (
           <View key={id} style={styles.value}>
             <SlotBadge slot={slot} size={20} />
@@ -71,12 +76,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     rowGap: 4,
     paddingTop: 6,
-    paddingLeft: 8,
-    paddingRight: 32,
+    paddingHorizontal: 8,
   },
   label: { flexGrow: 1, minWidth: 84 },
-  values: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 4 },
+  values: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4, rowGap: 4 },
   ownLine: { width: '100%', justifyContent: 'space-between' },
+  besideUnit: { marginRight: 24 },
   // A fixed width keeps the row from wrapping differently as the cursor moves.
   value: { flexDirection: 'row', alignItems: 'center', gap: 5, minWidth: 66 },
   unit: { position: 'absolute', top: 8, right: 8 },

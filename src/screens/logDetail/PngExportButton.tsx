@@ -13,10 +13,9 @@ import { ThemeContext, THEMES } from '../../theme/useTheme';
 import type { TaskOptions } from '../../types/analysis';
 import type { ChartMark } from '../../types/chart';
 import type { LogSession } from '../../types/log';
-import { PngSheet } from './PngSheet';
+import { PNG_WIDTH, PngSheet } from './PngSheet';
 import { TaskErrorNotice } from './TaskErrorNotice';
 import type { LogAnalysis } from './useLogAnalysis';
-import { CHART_COLUMN_COUNT } from './useLogGeometry';
 import { getErrorCode, useLogTask } from './useLogTask';
 
 interface PngExportProps {
@@ -64,12 +63,11 @@ function PngPreview({
   const { log, range, statistics, thresholdTimes } = analysis;
   const sheetRef = useRef<View>(null);
   const { height, onLayout } = useLayoutSize();
-  const width = Math.floor(useContentSize().width - 2 * HORIZONTAL_INSET);
+  const scale = (useContentSize().width - 2 * HORIZONTAL_INSET) / PNG_WIDTH;
   const [isSharing, setIsSharing] = useState(false);
   const chart = useLogTask(
     useCallback(
-      (options: TaskOptions) =>
-        log.readChart(range, CHART_COLUMN_COUNT, options),
+      (options: TaskOptions) => log.readChart(range, PNG_WIDTH, options),
       [log, range],
     ),
   );
@@ -81,7 +79,7 @@ function PngPreview({
     (thresholdTimes.isCurrent || thresholdTimes.errorCode !== null);
 
   const sharePng = async (view: View): Promise<void> => {
-    const widthPx = width * PIXELS_PER_POINT;
+    const widthPx = PNG_WIDTH * PIXELS_PER_POINT;
     const heightPx = Math.round(height * PIXELS_PER_POINT);
     setIsSharing(true);
     try {
@@ -117,14 +115,18 @@ function PngPreview({
     <>
       {/* The picture goes into reports and onto paper, so it is light in either theme. */}
       <ThemeContext value={THEMES.light}>
-        <View
-          ref={sheetRef}
-          testID="png-sheet"
-          collapsable={false}
-          onLayout={onLayout}
-          style={[styles.sheet, { width }]}
-        >
-          <PngSheet {...sheetProps} data={chart.value} width={width} />
+        <View style={[styles.thumbnail, { height: height * scale }]}>
+          <View style={[styles.scaler, { transform: [{ scale }] }]}>
+            <View
+              ref={sheetRef}
+              testID="png-sheet"
+              collapsable={false}
+              onLayout={onLayout}
+              style={styles.sheet}
+            >
+              <PngSheet {...sheetProps} data={chart.value} />
+            </View>
+          </View>
         </View>
       </ThemeContext>
       {failedTask && <TaskErrorNotice task={failedTask} />}
@@ -146,5 +148,12 @@ function PngPreview({
 }
 
 const styles = StyleSheet.create({
+  thumbnail: { overflow: 'hidden', borderRadius: 6 },
+  // The captured view itself has no transform, so it is drawn at its full size.
+  scaler: {
+    position: 'absolute',
+    width: PNG_WIDTH,
+    transformOrigin: 'top left',
+  },
   sheet: { backgroundColor: THEMES.light.colors.surface },
 });

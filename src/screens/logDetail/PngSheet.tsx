@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { SimBadge } from '../../components/Badge';
 import { ForceChart } from '../../components/chart/ForceChart';
 import { IconLabel } from '../../components/IconLabel';
+import { Measurement } from '../../components/Measurement';
 import { SlotBadge } from '../../components/SlotBadge';
 import { formatDateTime, formatTimeRange } from '../../core/format/dates';
 import { isSimulatedSession } from '../../core/logs/sessions';
@@ -12,7 +13,7 @@ import { useSetting } from '../../hooks/useSetting';
 import type { ChartData } from '../../types/analysis';
 import type { ChartMark } from '../../types/chart';
 import type { LogDevice, LogSession } from '../../types/log';
-import { formatFigureValue, getDeviceFigures } from './deviceFigures';
+import { getDeviceFigures } from './deviceFigures';
 import type { LogAnalysis } from './useLogAnalysis';
 import { useLogGeometry } from './useLogGeometry';
 
@@ -21,11 +22,17 @@ interface PngSheetProps {
   analysis: LogAnalysis;
   data: ChartData | undefined;
   marks: readonly ChartMark[];
-  width: number;
 }
 
-const PADDING = 12;
-const CHART_HEIGHT = 220;
+/** In points. It is the same on every phone, and suits the page of a report. */
+export const PNG_WIDTH = 640;
+const PADDING = 20;
+const CHART_HEIGHT = 300;
+
+const MARK_KEYS = [
+  { kind: 'alarm', icon: 'caret-down', color: 'danger' },
+  { kind: 'note', icon: 'square', color: 'accent' },
+] as const;
 
 /** What the PNG shows: the title, date, unit, chart, and each device's legend and statistics. */
 export function PngSheet({
@@ -33,7 +40,6 @@ export function PngSheet({
   analysis,
   data,
   marks,
-  width,
 }: PngSheetProps): ReactElement {
   const { t } = useTranslation();
   const unit = useSetting('unit');
@@ -42,13 +48,13 @@ export function PngSheet({
     data,
     viewport: analysis.isWholeLog ? null : analysis.range,
     marks,
-    width: width - 2 * PADDING,
+    width: PNG_WIDTH - 2 * PADDING,
     height: CHART_HEIGHT,
   });
   return (
     <View style={styles.sheet}>
       <View>
-        <AppText variant="subheader">{session.name}</AppText>
+        <AppText variant="header">{session.name}</AppText>
         <AppText variant="caption" color="textSecondary">
           {`${formatDateTime(session.startedAt)} · ${t('logDetail.png.unit', { unit })}`}
         </AppText>
@@ -63,11 +69,21 @@ export function PngSheet({
       <View style={styles.chart}>
         <ForceChart geometry={geometry} />
       </View>
-      <AppText variant="caption" color="textSecondary">
-        {`${t(
-          `logDetail.statistics.${analysis.isWholeLog ? 'wholeLog' : 'selectedRange'}`,
-        )} · ${formatTimeRange(analysis.range)}`}
-      </AppText>
+      <View style={styles.caption}>
+        <AppText variant="caption" color="textSecondary" style={styles.range}>
+          {`${t(`logDetail.statistics.${analysis.isWholeLog ? 'wholeLog' : 'selectedRange'}`)} · ${formatTimeRange(analysis.range)}`}
+        </AppText>
+        {MARK_KEYS.filter(({ kind }) =>
+          geometry.marks.some(mark => mark.kind === kind),
+        ).map(({ kind, icon, color }) => (
+          <IconLabel
+            key={kind}
+            icon={icon}
+            color={color}
+            label={t(`logDetail.events.types.${kind}`)}
+          />
+        ))}
+      </View>
       {analysis.log.session.devices.map(device => (
         <DeviceFigures key={device.id} analysis={analysis} device={device} />
       ))}
@@ -96,30 +112,28 @@ function DeviceFigures({ analysis, device }: DeviceFiguresProps): ReactElement {
         </AppText>
         {device.transport === 'sim' && <SimBadge />}
       </View>
-      {[statistics, Object.values(thresholdTimes ?? {})].map((row, index) => (
-        <View key={index} style={styles.figures}>
-          {row.map(figure => (
-            <View key={figure.label} style={styles.figure}>
-              <AppText variant="caption" color="textSecondary">
-                {figure.label}
-              </AppText>
-              <AppText variant="captionStrong">
-                {formatFigureValue(figure)}
-              </AppText>
-            </View>
-          ))}
-        </View>
-      ))}
+      <View style={styles.figures}>
+        {[...statistics, ...Object.values(thresholdTimes ?? {})].map(figure => (
+          <View key={figure.label} style={styles.figure}>
+            <AppText variant="caption" color="textSecondary">
+              {figure.label}
+            </AppText>
+            <Measurement text={figure.value} unit={figure.unit} size="small" />
+          </View>
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  sheet: { gap: 8, padding: PADDING },
+  sheet: { gap: 12, padding: PADDING },
   chart: { height: CHART_HEIGHT },
-  device: { gap: 2 },
+  device: { gap: 4 },
   legend: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { flexShrink: 1 },
-  figures: { flexDirection: 'row' },
-  figure: { flex: 1 },
+  figures: { flexDirection: 'row', flexWrap: 'wrap' },
+  figure: { minWidth: '16%', paddingRight: 8 },
+  caption: { flexDirection: 'row', gap: 12 },
+  range: { flex: 1 },
 });

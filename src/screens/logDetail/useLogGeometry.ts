@@ -12,9 +12,6 @@ import type { ChartData, TimeRange } from '../../types/analysis';
 import type { ChartMark } from '../../types/chart';
 import type { LogAnalysis } from './useLogAnalysis';
 
-/** About one column per point of a phone's plot. */
-export const CHART_COLUMN_COUNT = 360;
-
 interface LogGeometryInput {
   analysis: LogAnalysis;
   /** Undefined until it has been read. */

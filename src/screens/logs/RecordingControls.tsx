@@ -2,12 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PillButton } from '../../components/PillButton';
-import { TextPromptDialog } from '../../components/TextPromptDialog';
-import { noteSchema } from '../../core/logs/logSchemas';
 import { useRuntime } from '../../hooks/useRuntime';
 import { SPACING } from '../../theme/metrics';
 import type { LogSession } from '../../types/log';
 import { formatDeviceNames } from './logTexts';
+import { NoteDialog } from './NoteDialog';
 
 interface RecordingControlsProps {
   session: LogSession;
@@ -18,24 +17,15 @@ export function RecordingControls({
   session,
 }: RecordingControlsProps): ReactElement {
   const { t } = useTranslation();
-  const { recorder, toasts } = useRuntime();
+  const { recorder } = useRuntime();
   const [isAddingNote, setIsAddingNote] = useState(false);
   const names = formatDeviceNames(session);
-
-  const saveNote = async (text: string): Promise<void> => {
-    if (await recorder.addNote(session.id, text)) {
-      setIsAddingNote(false);
-      toasts.emit({ tone: 'success', title: t('logList.recording.noteAdded') });
-    } else {
-      toasts.emit({ tone: 'danger', title: t('logList.recording.noteFailed') });
-    }
-  };
 
   return (
     <View style={styles.controls}>
       <PillButton
-        label={t('logList.recording.addNote')}
-        accessibilityLabel={t('logList.recording.addNoteFor', { names })}
+        label={t('logList.note.add')}
+        accessibilityLabel={t('logList.note.addTo', { names })}
         icon="note-sticky"
         variant="outline"
         size="small"
@@ -51,13 +41,10 @@ export function RecordingControls({
         onPress={() => void recorder.stop(session.id)}
         style={styles.button}
       />
-      <TextPromptDialog
+      <NoteDialog
         isVisible={isAddingNote}
-        title={t('logList.recording.addNote')}
-        label={t('logList.recording.note')}
-        schema={noteSchema.shape.text}
-        onSubmit={text => void saveNote(text)}
-        onCancel={() => setIsAddingNote(false)}
+        sessionId={session.id}
+        onClose={() => setIsAddingNote(false)}
       />
     </View>
   );
