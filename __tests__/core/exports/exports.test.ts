@@ -50,12 +50,12 @@ describe('file name', () => {
 });
 
 describe('CSV export', () => {
-  test('of a whole log is a native copy', async () => {
+  test('of a whole log is a native copy that reads no row', async () => {
     const { fileSystem, csvPath, exportCsv } = await prepareExport();
-    const appendBytes = jest.spyOn(fileSystem, 'appendBytes');
+    const readBytes = jest.spyOn(fileSystem, 'readBytes');
     const { path } = await exportCsv();
     expect(fileSystem.getContent(path)).toBe(fileSystem.getContent(csvPath));
-    expect(appendBytes).not.toHaveBeenCalled();
+    expect(readBytes).not.toHaveBeenCalled();
   });
 
   test('leaves out a partial last row', async () => {

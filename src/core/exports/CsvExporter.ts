@@ -1,5 +1,6 @@
 import type { TaskOptions, TimeRange } from '../../types/analysis';
 import type { ExportedFile } from '../../types/export';
+import type { LogSession } from '../../types/log';
 import { createProgressReporter } from '../analysis/createProgressReporter';
 import type { LogAnalysis } from '../analysis/LogAnalysis';
 import { CSV_HEADER } from '../logs/csvFormat';
@@ -9,6 +10,7 @@ import {
   type FileReader,
 } from '../logs/FileReader';
 import { FileTaskError, runFileTask } from '../logs/FileTaskError';
+import { getLogPaths } from '../logs/logPaths';
 import { isSimulatedSession } from '../logs/sessions';
 import { verifyByteLength } from '../logs/storageChecks';
 import type { FileExporter } from './FileExporter';
@@ -32,14 +34,12 @@ export class CsvExporter {
     const { analysis, exporter, fileReader } = this.dependencies;
     const { fileSystem } = fileReader;
     const session = await analysis.resolveSession(sessionId);
-    const csv = await analysis.openCsv(sessionId);
-    const rows = range
-      ? await this.findRows(sessionId, range, options)
-      : { startOffset: CSV_HEADER.length, endOffset: csv.endOffset };
+    const csvPath = getLogPaths(fileSystem, sessionId).csv;
+    const isWholeFile = range === null && (await this.isIntact(session, csvPath));
+    const rows = isWholeFile
+      ? { startOffset: CSV_HEADER.length, endOffset: session.byteLength }
+      : await this.findRows(sessionId, range, options);
     const byteLength = CSV_HEADER.length + rows.endOffset - rows.startOffset;
-    // A file that is growing, or that ends in a partial row, cannot be copied whole.
-    const isWholeFile =
-      session.state !== 'recording' && byteLength === csv.fileByteLength;
     const request = {
       title: session.name,
       timeMs: range?.startMs ?? session.startedAt,
@@ -49,8 +49,8 @@ export class CsvExporter {
     };
     return exporter.createFile(request, async path => {
       await (isWholeFile
-        ? fileSystem.copyFile(csv.path, path)
-        : this.copyRows(csv.path, rows, path, options));
+        ? fileSystem.copyFile(csvPath, path)
+        : this.copyRows(csvPath, rows, path, options));
       await verifyByteLength(fileSystem, path, byteLength);
       if (options.signal?.aborted) {
         throw new FileTaskError('canceled');
@@ -58,12 +58,26 @@ export class CsvExporter {
     });
   }
 
+  /** False for a file that is growing or that ends in a partial row. */
+  private async isIntact(session: LogSession, path: string): Promise<boolean> {
+    const { fileSystem } = this.dependencies.fileReader;
+    const byteLength = await runFileTask('readError', () =>
+      fileSystem.getByteLength(path),
+    );
+    return session.endedAt !== null && byteLength === session.byteLength;
+  }
+
   private async findRows(
     sessionId: string,
-    range: TimeRange,
+    range: TimeRange | null,
     { signal }: TaskOptions,
   ): Promise<ByteRange> {
-    const log = await this.dependencies.analysis.openLog(sessionId, { signal });
+    const { analysis } = this.dependencies;
+    if (range === null) {
+      const { endOffset } = await analysis.openCsv(sessionId);
+      return { startOffset: CSV_HEADER.length, endOffset };
+    }
+    const log = await analysis.openLog(sessionId, { signal });
     return log.findRowBytes(range);
   }
 

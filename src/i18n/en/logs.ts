@@ -15,7 +15,7 @@ export const logs = {
     lowStorage:
       'Less than 50 MB of storage was free. Everything up to then is saved.',
     writeError:
-      'The phone could not write to the log. Everything up to then is saved.',
+      'The phone could not write to the log. All but the last few seconds is saved.',
     interrupted:
       'The app closed while recording. All but the last few seconds is saved.',
     metadataLost:
