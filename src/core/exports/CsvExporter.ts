@@ -35,7 +35,8 @@ export class CsvExporter {
     const { fileSystem } = fileReader;
     const session = await analysis.resolveSession(sessionId);
     const csvPath = getLogPaths(fileSystem, sessionId).csv;
-    const isWholeFile = range === null && (await this.isIntact(session, csvPath));
+    const isWholeFile =
+      range === null && (await this.isIntact(session, csvPath));
     const rows = isWholeFile
       ? { startOffset: CSV_HEADER.length, endOffset: session.byteLength }
       : await this.findRows(sessionId, range, options);

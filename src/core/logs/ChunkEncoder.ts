@@ -26,7 +26,7 @@ export class ChunkEncoder implements RowSink {
   private readonly summaries: SummaryBuilder;
   /** True for each device whose last row is a gap marker. */
   readonly isInGap: boolean[];
-  private csvRows: BinaryString[] = [CSV_HEADER];
+  private csvBytes: BinaryString = CSV_HEADER;
   private sampleCount = 0;
   private peakKn = 0;
   private rowsEndMs: number | null = null;
@@ -42,7 +42,7 @@ export class ChunkEncoder implements RowSink {
     const row = this.formatter.formatRow(deviceIndex, t, forceKn);
     const isMarker = Number.isNaN(forceKn);
     this.summaries.addRow(deviceIndex, t, forceKn, this.byteLength);
-    this.csvRows.push(row);
+    this.csvBytes += row;
     this.byteLength += row.length;
     this.rowsEndMs = t + 1;
     this.isInGap[deviceIndex] = isMarker;
@@ -56,10 +56,9 @@ export class ChunkEncoder implements RowSink {
 
   /** Returns what was added since the last call. The first chunk starts with the header. */
   takeChunk(): Chunk {
-    const { sampleCount, byteLength, rowsEndMs } = this;
+    const { csvBytes, sampleCount, byteLength, rowsEndMs } = this;
     const peakKn = sampleCount > 0 ? this.peakKn : null;
-    const csvBytes = this.csvRows.join('');
-    this.csvRows = [];
+    this.csvBytes = '';
     return {
       csvBytes,
       summaryRecords: this.summaries.takeRecords(),

@@ -14,8 +14,8 @@ interface ChannelOptions {
 /** Turns one device's frames into rows, and buffers them until they are written. Times are the log's. */
 export class DeviceChannel {
   /** The buffered rows, in time order. A gap marker has a force of NaN. */
-  readonly times: number[] = [];
-  readonly forcesKn: number[] = [];
+  times: number[] = [];
+  forcesKn: number[] = [];
   isDecimated = false;
 
   private readonly sampleRateHz: number;
@@ -71,8 +71,8 @@ export class DeviceChannel {
 
   /** Drops the oldest `rowCount` rows. A later row is clamped to `watermarkMs`. */
   removeRows(rowCount: number, watermarkMs: number): void {
-    this.times.splice(0, rowCount);
-    this.forcesKn.splice(0, rowCount);
+    this.times = this.times.slice(rowCount);
+    this.forcesKn = this.forcesKn.slice(rowCount);
     this.earliestRowMs = Math.max(this.earliestRowMs, watermarkMs);
   }
 
@@ -122,8 +122,10 @@ export class DeviceChannel {
     if (t > this.earliestRowMs) {
       this.earliestRowMs = t;
     }
-    this.times.push(this.earliestRowMs);
-    this.forcesKn.push(forceKn);
+    // On Hermes, this is faster than `push`.
+    const rowIndex = this.times.length;
+    this.times[rowIndex] = this.earliestRowMs;
+    this.forcesKn[rowIndex] = forceKn;
   }
 }
 
