@@ -5,40 +5,21 @@ import {
   SLOTS,
   type Device,
   type DeviceIdentity,
-  type DeviceState,
   type LiveValue,
   type Slot,
   type Transport,
 } from '../../types/device';
-import { FLAG_OVERLOAD, type Reading, type Sample } from '../../types/reading';
+import type { Sample } from '../../types/reading';
 import type { Unsubscribe } from '../../types/Unsubscribe';
 import { Emitter } from '../events/Emitter';
 import type { LoadCellLink } from '../links/LoadCellLink';
 import type { RecordStorage } from '../storage/RecordStorage';
 import type { Scheduler } from '../time/Scheduler';
+import { chooseSlot } from './chooseSlot';
+import { DeviceConnection, type DeviceStateChange } from './DeviceConnection';
 import { DeviceRegistry } from './DeviceRegistry';
-import { ForceMeter } from './ForceMeter';
-import { LOST_AFTER_MS } from './freshness';
-
-const RETRY_INTERVAL_MS = 5000;
-/** A device that sends no first frame within this time is lost, so that its silence raises an alert. */
-const CONNECT_TIMEOUT_MS = 15_000;
-
-export interface DeviceStateChange {
-  device: Device;
-  previousState: DeviceState;
-}
 
 export type TareResult = 'changed' | 'noCurrentValue' | 'recording';
-
-interface SlotEntry {
-  device: Device;
-  readonly link: LoadCellLink;
-  readonly meter: ForceMeter;
-  /** Before the first frame, the time of the connect. */
-  lastFrameAtMs: number;
-  retryAtMs: number;
-}
 
 interface Dependencies {
   links: Record<Transport, LoadCellLink>;
@@ -47,7 +28,7 @@ interface Dependencies {
   records: RecordStorage;
 }
 
-/** Owns the four slots: connects devices, detects loss, retries, and turns readings into samples. */
+/** Owns the four slots, and publishes the devices in them and their values. */
 export class DeviceManager {
   readonly store = createDeviceStore();
   readonly liveStore = createLiveStore();
@@ -56,7 +37,7 @@ export class DeviceManager {
   /** A connect starts from `disconnected`, and a manual disconnect ends there. */
   readonly stateChanges = new Emitter<DeviceStateChange>();
 
-  private readonly entries = new Map<string, SlotEntry>();
+  private readonly connections = new Map<string, DeviceConnection>();
   private readonly tareLocks = new Set<{ id: string }>();
   private readonly registry: DeviceRegistry;
   private readonly links: Record<Transport, LoadCellLink>;
@@ -68,10 +49,17 @@ export class DeviceManager {
     this.clock = clock;
     this.registry = new DeviceRegistry(records);
     for (const link of Object.values(links)) {
-      link.frames.subscribe(reading => this.handleReading(reading));
+      link.frames.subscribe(reading => {
+        const sample = this.connections
+          .get(reading.deviceId)
+          ?.addReading(reading);
+        if (sample) {
+          this.samples.emit(sample);
+        }
+      });
     }
     scheduler.onTick(nowMs =>
-      this.entries.forEach(entry => this.checkDeadlines(entry, nowMs)),
+      this.connections.forEach(connection => connection.checkDeadlines(nowMs)),
     );
     scheduler.onPublish(nowMs => this.publishLiveValues(nowMs));
     this.publishDevices();
@@ -83,13 +71,12 @@ export class DeviceManager {
   }
 
   getDevice(id: string): Device | undefined {
-    return this.entries.get(id)?.device;
+    return this.connections.get(id)?.device;
   }
 
   /** Computed now, whereas `liveStore` is up to 100 ms old. */
   getLiveValue(id: string): LiveValue | undefined {
-    const entry = this.entries.get(id);
-    return entry && computeLiveValue(entry, this.clock.getMonotonicMs());
+    return this.connections.get(id)?.getLiveValue(this.clock.getMonotonicMs());
   }
 
   /** Reconnects the devices that were connected when the app last ended. */
@@ -119,35 +106,33 @@ export class DeviceManager {
     };
     this.registry.saveDevice({ ...persistentFields, shouldReconnect: true });
     this.dismissSlot(slot);
-    const nowMs = this.clock.getMonotonicMs();
-    const entry: SlotEntry = {
-      device: {
+    const connection = new DeviceConnection(
+      {
         ...persistentFields,
         state: 'disconnected',
         isTareLocked: this.isTareLocked(id),
       },
-      link: this.links[transport],
-      meter: new ForceMeter(persistentFields.tareOffset),
-      lastFrameAtMs: nowMs,
-      retryAtMs: nowMs + RETRY_INTERVAL_MS,
-    };
-    this.entries.set(id, entry);
-    this.setState(entry, 'connecting');
-    entry.link.connect(id);
+      this.links[transport],
+      change => {
+        this.publishDevices();
+        this.stateChanges.emit(change);
+      },
+    );
+    this.connections.set(id, connection);
+    connection.open(this.clock.getMonotonicMs());
     return 'connecting';
   }
 
   /** A device in a retained slot stays listed as `disconnected` until the slot is filled or dismissed. */
   disconnect(id: string): void {
-    const entry = this.entries.get(id);
-    if (!entry || entry.device.state === 'disconnected') {
+    const connection = this.connections.get(id);
+    if (!connection || connection.device.state === 'disconnected') {
       return;
     }
-    entry.link.disconnect(id);
     this.registry.updateDevice(id, { shouldReconnect: false });
-    this.setState(entry, 'disconnected');
-    if (!this.retainedSlots.includes(entry.device.slot)) {
-      this.dismissSlot(entry.device.slot);
+    connection.close();
+    if (!this.retainedSlots.includes(connection.device.slot)) {
+      this.dismissSlot(connection.device.slot);
     }
   }
 
@@ -163,7 +148,7 @@ export class DeviceManager {
   dismissSlot(slot: Slot): void {
     const device = this.listDevices().find(other => other.slot === slot);
     if (device?.state === 'disconnected') {
-      this.entries.delete(device.id);
+      this.connections.delete(device.id);
       this.publishDevices();
     }
   }
@@ -176,14 +161,14 @@ export class DeviceManager {
   }
 
   resetPeak(id: string): void {
-    this.entries.get(id)?.meter.resetPeak(this.clock.getMonotonicMs());
+    this.connections.get(id)?.meter.resetPeak(this.clock.getMonotonicMs());
   }
 
   tare(id: string): TareResult {
-    const entry = this.entries.get(id);
+    const connection = this.connections.get(id);
     const grossKn =
-      entry?.device.state === 'connected'
-        ? entry.meter.getLiveGrossKn(this.clock.getMonotonicMs())
+      connection?.device.state === 'connected'
+        ? connection.meter.getLiveGrossKn(this.clock.getMonotonicMs())
         : null;
     return grossKn === null ? 'noCurrentValue' : this.setTare(id, grossKn);
   }
@@ -195,12 +180,8 @@ export class DeviceManager {
   /** Refuses tare changes until the returned function is called, so that one log has one zero. */
   lockTare(id: string): Unsubscribe {
     const lock = { id };
-    const publishLock = (): void => {
-      const entry = this.entries.get(id);
-      if (entry) {
-        this.updateDevice(entry, { isTareLocked: this.isTareLocked(id) });
-      }
-    };
+    const publishLock = (): void =>
+      this.updateDevice(id, { isTareLocked: this.isTareLocked(id) });
     this.tareLocks.add(lock);
     publishLock();
     return () => {
@@ -217,58 +198,11 @@ export class DeviceManager {
     if (this.isTareLocked(id)) {
       return 'recording';
     }
-    this.entries
+    this.connections
       .get(id)
       ?.meter.setTare(tareOffset, this.clock.getMonotonicMs());
     this.savePersistentFields(id, { tareOffset });
     return 'changed';
-  }
-
-  private handleReading(reading: Reading): void {
-    const entry = this.entries.get(reading.deviceId);
-    if (entry === undefined || entry.device.state === 'disconnected') {
-      return;
-    }
-    const isOverloaded = (reading.flags & FLAG_OVERLOAD) !== 0;
-    const netKn = entry.meter.addReading(reading, isOverloaded);
-    entry.lastFrameAtMs = reading.t;
-    if (entry.device.state !== 'connected') {
-      this.setState(entry, 'connected');
-    }
-    this.samples.emit({
-      deviceId: reading.deviceId,
-      slot: entry.device.slot,
-      t: reading.t,
-      grossKn: reading.force,
-      netKn,
-      batteryPct: reading.battery,
-      isOverloaded,
-      nominalRateHz: reading.nominalRateHz,
-    });
-  }
-
-  private checkDeadlines(entry: SlotEntry, nowMs: number): void {
-    const { id, state } = entry.device;
-    if (state === 'disconnected') {
-      return;
-    }
-    const timeoutMs =
-      state === 'connecting' ? CONNECT_TIMEOUT_MS : LOST_AFTER_MS;
-    const hasTimedOut =
-      state !== 'lost' && nowMs - entry.lastFrameAtMs >= timeoutMs;
-    if (hasTimedOut || (state !== 'connected' && nowMs >= entry.retryAtMs)) {
-      entry.retryAtMs = nowMs + RETRY_INTERVAL_MS;
-      if (hasTimedOut) {
-        this.setState(entry, 'lost');
-      }
-      entry.link.connect(id);
-    }
-  }
-
-  private setState(entry: SlotEntry, state: DeviceState): void {
-    const previousState = entry.device.state;
-    this.updateDevice(entry, { state });
-    this.stateChanges.emit({ device: entry.device, previousState });
   }
 
   private savePersistentFields(
@@ -276,20 +210,21 @@ export class DeviceManager {
     changes: { name: string } | { tareOffset: number },
   ): void {
     this.registry.updateDevice(id, changes);
-    const entry = this.entries.get(id);
-    if (entry) {
-      entry.device = { ...entry.device, ...changes };
+    this.updateDevice(id, changes);
+  }
+
+  private updateDevice(id: string, changes: Partial<Device>): void {
+    const connection = this.connections.get(id);
+    if (connection) {
+      connection.device = { ...connection.device, ...changes };
     }
     this.publishDevices();
   }
 
-  private updateDevice(entry: SlotEntry, changes: Partial<Device>): void {
-    entry.device = { ...entry.device, ...changes };
-    this.publishDevices();
-  }
-
   private publishDevices(): void {
-    const devices = [...this.entries.values()].map(entry => entry.device);
+    const devices = [...this.connections.values()].map(
+      connection => connection.device,
+    );
     this.store.setState({
       devices: devices.sort((first, second) => first.slot - second.slot),
       knownDevices: this.registry.knownDevices,
@@ -298,37 +233,9 @@ export class DeviceManager {
 
   private publishLiveValues(nowMs: number): void {
     const values: Record<string, LiveValue> = {};
-    this.entries.forEach((entry, id) => {
-      values[id] = computeLiveValue(entry, nowMs);
+    this.connections.forEach((connection, id) => {
+      values[id] = connection.getLiveValue(nowMs);
     });
     this.liveStore.setState({ nowMs, values });
   }
-}
-
-/** Prefers the device's last slot, then an empty one, then one that a disconnected device retains. */
-function chooseSlot(
-  devices: readonly Device[],
-  lastSlot: Slot | undefined,
-): Slot | undefined {
-  const getOccupant = (slot: Slot): Device | undefined =>
-    devices.find(device => device.slot === slot);
-  const freeSlots = SLOTS.filter(
-    slot => (getOccupant(slot)?.state ?? 'disconnected') === 'disconnected',
-  );
-  return (
-    freeSlots.find(slot => slot === lastSlot) ??
-    freeSlots.find(slot => !getOccupant(slot)) ??
-    freeSlots[0]
-  );
-}
-
-function computeLiveValue(
-  { device, link, meter }: SlotEntry,
-  nowMs: number,
-): LiveValue {
-  return meter.getLiveValue(
-    nowMs,
-    device.state === 'connected',
-    link.isOpen(device.id),
-  );
 }
