@@ -5,7 +5,7 @@ import {
   resolveProjectPath,
 } from '../../scripts/project';
 import { SOUND_DEFINITIONS } from '../../scripts/sounds/soundDefinitions';
-import { ALARM_SOUNDS } from '../../src/services/SoundPlayer';
+import { ALARM_SOUNDS } from '../../src/types/alarm';
 import {
   findInSources,
   listFileNames,

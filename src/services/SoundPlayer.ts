@@ -1,10 +1,10 @@
-/** Each is bundled as `<name>.wav` on both platforms. */
-export const ALARM_SOUNDS = ['siren', 'horn', 'beep', 'bell'] as const;
+import type { ALARM_SOUNDS } from '../types/alarm';
 
-export type AlarmSound = (typeof ALARM_SOUNDS)[number];
-
-/** `fault` announces a fault alert; `chime` marks the start and end of a proof-load hold. */
-export type SoundName = AlarmSound | 'fault' | 'chime';
+/**
+ * Each is bundled as `<name>.wav` on both platforms. `fault` announces a fault
+ * alert; `chime` marks the start and end of a proof-load hold.
+ */
+export type SoundName = (typeof ALARM_SOUNDS)[number] | 'fault' | 'chime';
 
 export interface SoundPlayer {
   /** Plays once on the alarm stream, over any sound that is playing. Never throws. */

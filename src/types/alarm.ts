@@ -2,7 +2,8 @@ import { z } from 'zod';
 import type { AlertMessage } from './alert';
 import type { RecordDefinition } from './RecordDefinition';
 
-export const RULE_SOUNDS = ['siren', 'horn', 'beep', 'bell', 'none'] as const;
+export const ALARM_SOUNDS = ['siren', 'horn', 'beep', 'bell'] as const;
+export const RULE_SOUNDS = [...ALARM_SOUNDS, 'none'] as const;
 export const ALARM_DIRECTIONS = ['above', 'below'] as const;
 export const FORCE_BASES = ['gross', 'net'] as const;
 
