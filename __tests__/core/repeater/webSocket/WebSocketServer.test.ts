@@ -11,7 +11,7 @@ import {
 } from '../../../../dev/fakes/VirtualClock';
 import {
   encodeFrame,
-  encodeTextFrame,
+  encodeJsonFrame,
   OPCODES,
 } from '../../../../src/core/repeater/webSocket/frames';
 import * as limits from '../../../../src/core/repeater/webSocket/limits';
@@ -96,7 +96,7 @@ test('frees the connection of a phone that left the network', async () => {
 test('drops a congested client even though it sends pongs', async () => {
   const { socket } = await openClient();
   socket.pauseReading();
-  server.clients[0].sendFrame(encodeTextFrame('x'.repeat(20_000)));
+  server.clients[0].sendFrame(encodeJsonFrame('x'.repeat(20_000)));
   for (let second = 0; second < 6; second++) {
     socket.write(createClientFrame(OPCODES.pong));
     clock.advance(1000);
@@ -125,7 +125,7 @@ test('allows a steady rate under the flood limit', async () => {
 
 test('closes with 1002 on a protocol error', async () => {
   const client = await openClient();
-  client.socket.write(encodeTextFrame('unmasked'));
+  client.socket.write(encodeJsonFrame('unmasked'));
   expect(client.onClose).toHaveBeenCalledWith(1002);
 });
 

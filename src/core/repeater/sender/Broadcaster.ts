@@ -1,9 +1,9 @@
-import { encodeTextFrame } from '../webSocket/frames';
+import { encodeJsonFrame } from '../webSocket/frames';
 import type { ServerConnection } from '../webSocket/ServerConnection';
 import type { MessageSchedule } from './MessageSchedule';
 
 const MAX_MESSAGES_PER_SECOND = 20;
-const HELLO_FRAME = encodeTextFrame(JSON.stringify({ type: 'hello' }));
+const HELLO_FRAME = encodeJsonFrame({ type: 'hello' });
 
 /** Sends each client at most one message a tick. All clients share one schedule, so a message is encoded once. */
 export class Broadcaster {
@@ -25,9 +25,10 @@ export class Broadcaster {
     const scheduled = this.schedule.takeMessage(nowMs);
     if (scheduled) {
       const { message, isUrgent } = scheduled;
-      const frame = encodeTextFrame(
-        JSON.stringify({ ...message, sentAtMs: Math.round(nowMs) }),
-      );
+      const frame = encodeJsonFrame({
+        ...message,
+        sentAtMs: Math.round(nowMs),
+      });
       clients
         .filter(client => this.greetedClients.has(client))
         .filter(client => isUrgent || !client.isCongested())
