@@ -45,7 +45,7 @@ export const devices = {
     empty: 'No devices found — scan or enable simulation',
     noOthers: 'No other load cells found',
     new: 'New',
-    signal: '{{rssi}} dBm',
+    signal: '{{rssi}}\u00a0dBm',
   },
   banners: {
     settings: 'Settings',
