@@ -70,8 +70,6 @@ export const devices = {
     unlock: 'See options',
     addHint: 'Enter the address of the cell’s WiFi bridge.',
     host: 'Host',
-    hostPlaceholder: '192.168.4.1',
-    port: 'Port',
     remove: 'Remove {{name}}',
     removed: '{{name}} removed',
     unreachable:

@@ -4,15 +4,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Dialog } from '../../components/Dialog';
+import { EndpointFields } from '../../components/EndpointFields';
 import { PillButton } from '../../components/PillButton';
-import { TextField } from '../../components/TextField';
-import {
-  endpointFormSchema,
-  splitPastedAddress,
-} from '../../core/repeater/endpointInput';
+import { endpointFormSchema } from '../../core/repeater/endpointInput';
 import { useRuntime } from '../../hooks/useRuntime';
-import { useConnectDevice } from './useConnectDevice';
 import type { Endpoint } from '../../types/endpoint';
+import { useConnectDevice } from './useConnectDevice';
 
 interface AddWifiCellDialogProps {
   isVisible: boolean;
@@ -52,35 +49,18 @@ interface AddressFormProps {
 
 function AddressForm({ onSubmit, onCancel }: AddressFormProps): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit, getValues, setValue } = useForm({
+  const form = useForm({
     defaultValues: { host: '', port: '' },
     resolver: zodResolver(endpointFormSchema),
   });
-  const submit = handleSubmit(onSubmit);
-  const movePastedPort = (): void => {
-    const { host, port } = splitPastedAddress(getValues());
-    setValue('host', host);
-    setValue('port', port);
-  };
+  const submit = form.handleSubmit(onSubmit);
   return (
     <>
-      <TextField
-        control={control}
-        name="host"
-        label={t('devices.wifi.host')}
-        placeholder={t('devices.wifi.hostPlaceholder')}
-        keyboardType="url"
-        autoCapitalize="none"
-        autoCorrect={false}
+      <EndpointFields
+        form={form}
+        hostLabel={t('devices.wifi.host')}
         autoFocus
-        onBlur={movePastedPort}
-      />
-      <TextField
-        control={control}
-        name="port"
-        label={t('devices.wifi.port')}
-        keyboardType="number-pad"
-        onSubmitEditing={() => void submit()}
+        onSubmit={submit}
       />
       <ButtonRow>
         <PillButton
