@@ -176,6 +176,16 @@ test('only a disconnect that the user did not ask for is reported', async () => 
   expect(listener.mock.calls).toEqual([[second.id]]);
 });
 
+test('turning Bluetooth off reports each disconnect once', async () => {
+  const context = createContext();
+  const cell = await connectFakeCell(context);
+  const listener = jest.fn();
+  context.runtime.bleLink.unexpectedDisconnects.subscribe(listener);
+  context.bluetooth.setState('off');
+  await flushMicrotasks();
+  expect(listener.mock.calls).toEqual([[cell.id]]);
+});
+
 test('bytes from a replaced connection are ignored', async () => {
   const context = createContext();
   const connect = jest.spyOn(context.bluetooth, 'connect');
@@ -230,6 +240,14 @@ describe.each(['android', 'ios'])('scanning on %s', platform => {
       isScanning: false,
       nearbyCells: [IDENTITY],
     });
+  });
+
+  test('a scan ends when the app leaves the foreground', async () => {
+    const { runtime, services, getBluetooth } = createContext(platform);
+    runtime.bleLink.scan();
+    await flushMicrotasks();
+    services.appLifecycle.setForeground(false);
+    expect(getBluetooth().isScanning).toBe(false);
   });
 
   test('a denied scan starts once permission is granted in Settings', async () => {

@@ -36,6 +36,10 @@ export class BleLink implements LoadCellLink {
       }
     });
     this.access = new BluetoothAccess(services, records, this.store);
+    // An idle app gets no ticks in the background, so a scan there would never time out.
+    services.appLifecycle.onChange(isForeground =>
+      isForeground ? this.startPendingScan() : this.scanner.stopScan(),
+    );
   }
 
   /** Can show the permission prompt. While Bluetooth is unavailable, the scan waits for it. */
@@ -106,12 +110,19 @@ export class BleLink implements LoadCellLink {
       this.scanner.stopScan();
       this.scanner.clearCells();
       // The system drops pending attempts, and does not always report it.
-      this.connections.forEach(connection => void connection.close());
+      this.connections.forEach((connection, id) => {
+        const wasOpen = connection.driver.isOpen();
+        void connection.close();
+        if (wasOpen) {
+          this.unexpectedDisconnects.emit(id);
+        }
+      });
     }
   }
 
   private startPendingScan(): void {
-    if (this.isScanPending && this.isBluetoothOn()) {
+    const isForeground = this.dependencies.services.appLifecycle.isForeground();
+    if (this.isScanPending && this.isBluetoothOn() && isForeground) {
       this.isScanPending = false;
       this.scanner.startScan();
     }
