@@ -67,22 +67,6 @@ export const ForceChart = memo(function ForceChart({
             strokeDasharray="5 4"
           />
         ))}
-        {lines.map(({ series, linePath, dotsPath }, index) => (
-          <Fragment key={index}>
-            <Path
-              {...LINE_PROPS}
-              d={linePath}
-              stroke={series.color}
-              strokeWidth={1.75}
-            />
-            <Path
-              {...LINE_PROPS}
-              d={dotsPath}
-              stroke={series.color}
-              strokeWidth={6}
-            />
-          </Fragment>
-        ))}
         <Path d={getMarksPath('alarm')} fill={colors.danger} />
         <Path d={getMarksPath('note')} fill={colors.accent} />
         {gaps
@@ -113,6 +97,23 @@ export const ForceChart = memo(function ForceChart({
           >
             {label}
           </ChartLabel>
+        ))}
+        {/* Last, so that no label hides a peak. */}
+        {lines.map(({ series, linePath, dotsPath }, index) => (
+          <Fragment key={index}>
+            <Path
+              {...LINE_PROPS}
+              d={linePath}
+              stroke={series.color}
+              strokeWidth={1.75}
+            />
+            <Path
+              {...LINE_PROPS}
+              d={dotsPath}
+              stroke={series.color}
+              strokeWidth={6}
+            />
+          </Fragment>
         ))}
       </Svg>
     </View>

@@ -29,6 +29,8 @@ export type TimeAxisKind = 'clock' | 'elapsed' | 'recent';
 
 const FORCE_TICK_SPACING = 48;
 const TIME_LABEL_GAP = 14;
+/** Letters can be wider than `estimateLabelWidth` assumes. */
+const EDGE_PADDING = 3;
 const RECENT_TICK_INTERVAL_MS = 10_000;
 
 /** The widest digit of the app's fonts at the labels' size of 12. */
@@ -145,7 +147,7 @@ export function placeTimeTicks(
 ): PlacedTimeTick[] {
   return ticks
     .map(({ t, label }) => {
-      const halfWidth = estimateLabelWidth(label) / 2;
+      const halfWidth = estimateLabelWidth(label) / 2 + EDGE_PADDING;
       const x = getX(t);
       const labelX = Math.max(halfWidth, Math.min(x, chartWidth - halfWidth));
       return { x, labelX, label };

@@ -44,15 +44,23 @@ function getLineVertices(
 ): string[] {
   const vertices: string[] = [];
   let previousKn = -Infinity;
-  for (const { x, minKn, maxKn } of getColumns(segment, projection)) {
-    // Visiting the nearer extreme first keeps a slope from becoming a saw.
-    const isRising = previousKn <= (minKn + maxKn) / 2;
-    vertices.push(formatVertex(x, projection.getY(isRising ? minKn : maxKn)));
-    previousKn = isRising ? maxKn : minKn;
-    if (minKn !== maxKn) {
-      vertices.push(formatVertex(x, projection.getY(previousKn)));
+  const columns = getColumns(segment, projection);
+  columns.forEach(({ x, minKn, maxKn }, index) => {
+    if (minKn === maxKn) {
+      vertices.push(formatVertex(x, projection.getY(maxKn)));
+      previousKn = maxKn;
+      return;
     }
-  }
+    // Visiting the nearer extreme first, a quarter step before the other, keeps a slope straight.
+    const isRising = previousKn <= (minKn + maxKn) / 2;
+    const entryX = x + ((columns[index - 1]?.x ?? x) - x) / 4;
+    const exitX = x + ((columns[index + 1]?.x ?? x) - x) / 4;
+    previousKn = isRising ? maxKn : minKn;
+    vertices.push(
+      formatVertex(entryX, projection.getY(isRising ? minKn : maxKn)),
+      formatVertex(exitX, projection.getY(previousKn)),
+    );
+  });
   return vertices;
 }
 

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { ForceValue } from '../../components/ForceValue';
 import { SlotBadge } from '../../components/SlotBadge';
 import { formatTime } from '../../core/format/dates';
+import { useContentSize } from '../../hooks/useContentSize';
 import { useSetting } from '../../hooks/useSetting';
 import type { DeviceStatistics } from '../../types/analysis';
 import type { CursorReading } from './useCursorReading';
@@ -14,6 +15,9 @@ interface ChartReadoutProps {
   analysis: LogAnalysis;
   reading: CursorReading | null;
 }
+
+/** Forces in kgf and lbf have more digits, and never get four columns. */
+const MIN_FOUR_COLUMN_WIDTH = 360;
 
 function getPeakKn(statistics: DeviceStatistics | undefined): number | null {
   if (!statistics || statistics.minKn === null || statistics.maxKn === null) {
@@ -31,6 +35,9 @@ export function ChartReadout({
   const { t } = useTranslation();
   const unit = useSetting('unit');
   const { devices } = log.session;
+  const { width } = useContentSize();
+  const hasTwoColumns =
+    devices.length > 2 && (unit !== 'kN' || width < MIN_FOUR_COLUMN_WIDTH);
   const getForceKn = (id: string, index: number): number | null =>
     reading
       ? (reading.samples.find(({ deviceId }) => deviceId === id)?.forceKn ??
@@ -51,7 +58,7 @@ export function ChartReadout({
         ]}
       >
         {devices.map(({ id, slot }, index) => (
-          <View key={id} style={styles.value}>
+          <View key={id} style={[styles.value, hasTwoColumns && styles.column]}>
             <SlotBadge slot={slot} size={20} />
             <ForceValue
               forceKn={getForceKn(id, index)}
@@ -84,5 +91,6 @@ const styles = StyleSheet.create({
   besideUnit: { marginRight: 24 },
   // A fixed width keeps the row from wrapping differently as the cursor moves.
   value: { flexDirection: 'row', alignItems: 'center', gap: 5, minWidth: 66 },
+  column: { width: '48%' },
   unit: { position: 'absolute', top: 8, right: 8 },
 });

@@ -98,9 +98,9 @@ interface DeviceFiguresProps {
 
 function DeviceFigures({ analysis, device }: DeviceFiguresProps): ReactElement {
   const unit = useSetting('unit');
-  const { statistics, thresholdTimes } = getDeviceFigures(
+  const { statistics, thresholdTimes, notes } = getDeviceFigures(
     analysis,
-    device.id,
+    device,
     unit,
   );
   return (
@@ -122,6 +122,11 @@ function DeviceFigures({ analysis, device }: DeviceFiguresProps): ReactElement {
           </View>
         ))}
       </View>
+      {notes !== '' && (
+        <AppText variant="caption" color="textSecondary">
+          {notes}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -11,7 +11,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
 import { SlotBadge } from '../../components/SlotBadge';
 import { formatTimeRange } from '../../core/format/dates';
-import { formatForceWithUnit } from '../../core/units/force';
+import { useContentSize } from '../../hooks/useContentSize';
 import { useSetting } from '../../hooks/useSetting';
 import { getSlotColorRole } from '../../theme/colors';
 import type { LogDevice } from '../../types/log';
@@ -25,6 +25,9 @@ interface StatisticsCardProps {
   device: LogDevice;
 }
 
+/** On a narrower screen, the threshold's label and icon need a row of their own. */
+const MIN_TWO_COLUMN_WIDTH = 360;
+
 export function StatisticsCard({
   analysis,
   device,
@@ -33,22 +36,12 @@ export function StatisticsCard({
   const unit = useSetting('unit');
   const [isEditing, setIsEditing] = useState(false);
   const { statistics, thresholdTimes, isWholeLog, range } = analysis;
-  const figures = getDeviceFigures(analysis, device.id, unit);
+  const figures = getDeviceFigures(analysis, device, unit);
+  const TimesLayout =
+    useContentSize().width < MIN_TWO_COLUMN_WIDTH ? Fragment : MetricGrid;
   const times = figures.thresholdTimes;
   const openEditor = (): void => setIsEditing(true);
   const closeEditor = (): void => setIsEditing(false);
-  const rateHz = analysis.log.session.sampleRateHz;
-  const notes = [
-    device.tareKn !== 0 &&
-      t('logDetail.statistics.tare', {
-        force: formatForceWithUnit(device.tareKn, unit),
-      }),
-    device.isDecimated &&
-      rateHz !== null &&
-      t('logDetail.statistics.decimated', {
-        rateHz,
-      }),
-  ].filter(Boolean);
 
   return (
     <Card
@@ -66,7 +59,9 @@ export function StatisticsCard({
             accent={getSlotColorRole(device.slot)}
           />
         ))}
-        {times && (
+      </MetricGrid>
+      {times ? (
+        <TimesLayout>
           <MetricRow
             {...times.total}
             accent="danger"
@@ -77,10 +72,9 @@ export function StatisticsCard({
             })}
             onPress={openEditor}
           />
-        )}
-        {times && <MetricRow {...times.longestRun} accent="danger" />}
-      </MetricGrid>
-      {!times && (
+          <MetricRow {...times.longestRun} accent="danger" />
+        </TimesLayout>
+      ) : (
         <Row
           title={t('logDetail.statistics.setThreshold')}
           subtitle={t('logDetail.statistics.timeOverThreshold')}
@@ -109,9 +103,9 @@ export function StatisticsCard({
       <TaskErrorNotice
         task={statistics.errorCode ? statistics : thresholdTimes}
       />
-      {notes.length > 0 && (
+      {figures.notes !== '' && (
         <AppText variant="caption" color="textSecondary" style={styles.notes}>
-          {notes.join(' ')}
+          {figures.notes}
         </AppText>
       )}
       <Dialog

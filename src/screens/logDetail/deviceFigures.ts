@@ -6,10 +6,11 @@ import {
   NO_VALUE,
 } from '../../core/units/force';
 import { translate } from '../../i18n';
+import type { LogDevice } from '../../types/log';
 import type { ForceUnit } from '../../types/units';
 import type { LogAnalysis } from './useLogAnalysis';
 
-export interface Figure {
+interface Figure {
   label: string;
   value: string;
   unit?: string;
@@ -20,6 +21,8 @@ interface DeviceFigures {
   statistics: Figure[];
   /** Null when the device has no threshold. */
   thresholdTimes: { total: Figure; longestRun: Figure } | null;
+  /** What a reader of the figures must know: the tare and the log rate. May be empty. */
+  notes: string;
 }
 
 const PENDING_VALUE = '…';
@@ -28,14 +31,30 @@ export function formatFigureValue({ value, unit }: Figure): string {
   return unit === undefined ? value : `${value} ${unit}`;
 }
 
+function formatNotes(
+  { tareKn, isDecimated }: LogDevice,
+  rateHz: number | null,
+  unit: ForceUnit,
+): string {
+  const notes: string[] = [];
+  if (tareKn !== 0) {
+    const force = formatForceWithUnit(tareKn, unit);
+    notes.push(translate('logDetail.statistics.tare', { force }));
+  }
+  if (isDecimated && rateHz !== null) {
+    notes.push(translate('logDetail.statistics.decimated', { rateHz }));
+  }
+  return notes.join(' ');
+}
+
 /** One device's statistics as text, for the screen and the PNG. A figure of another range is never shown. */
 export function getDeviceFigures(
-  { statistics, thresholds, thresholdTimes }: LogAnalysis,
-  deviceId: string,
+  { log, statistics, thresholds, thresholdTimes }: LogAnalysis,
+  device: LogDevice,
   unit: ForceUnit,
 ): DeviceFigures {
   const isOfDevice = (item: { deviceId: string }): boolean =>
-    item.deviceId === deviceId;
+    item.deviceId === device.id;
   const values = statistics.isCurrent
     ? statistics.value?.find(isOfDevice)
     : undefined;
@@ -86,5 +105,6 @@ export function getDeviceFigures(
           ),
         }
       : null,
+    notes: formatNotes(device, log.session.sampleRateHz, unit),
   };
 }
