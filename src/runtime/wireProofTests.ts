@@ -1,12 +1,19 @@
+import { AlertChannels } from '../core/alarms/AlertChannels';
 import { CellRegistry } from '../core/cells/CellRegistry';
+import { ProofTestLibrary } from '../core/proofTests/ProofTestLibrary';
+import { ProofTestRunner } from '../core/proofTests/ProofTestRunner';
+import { ReportExporter } from '../core/report/ReportExporter';
 import type { Foundation } from './createFoundation';
-import type { DevicesFeature } from './wireDevices';
 import type { AlarmsFeature } from './wireAlarms';
-import type { LogsFeature } from './wireLogs';
 import type { AnalysisFeature } from './wireAnalysis';
+import type { DevicesFeature } from './wireDevices';
+import type { LogsFeature } from './wireLogs';
 
 export interface ProofTestsFeature {
   cells: CellRegistry;
+  proofTests: ProofTestLibrary;
+  proofTestRunner: ProofTestRunner;
+  reportExporter: ReportExporter;
 }
 
 export function wireProofTests(
@@ -16,5 +23,20 @@ export function wireProofTests(
     LogsFeature &
     AnalysisFeature,
 ): ProofTestsFeature {
-  return { cells: new CellRegistry(runtime.records) };
+  const { records, services } = runtime;
+  const cells = new CellRegistry(records);
+  const proofTests = new ProofTestLibrary(records, services.fileSystem);
+  const dependencies = { ...runtime, cells, proofTests };
+  return {
+    cells,
+    proofTests,
+    proofTestRunner: new ProofTestRunner({
+      ...dependencies,
+      channels: new AlertChannels(runtime),
+    }),
+    reportExporter: new ReportExporter({
+      ...dependencies,
+      fontLoader: services.fontLoader,
+    }),
+  };
 }

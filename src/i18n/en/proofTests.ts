@@ -1,1 +1,156 @@
-export const proofTests = {} as const;
+export const proofTests = {
+  title: 'Proof tests',
+  testTitle: 'Proof test',
+  logName: 'Proof test: {{item}}',
+  newTest: 'New test',
+  criteriaSummary: '{{target}} for {{holdTime}}',
+  maximumLine: 'Maximum {{force}}',
+  grossMaximumLine: 'Maximum {{force}} before tare',
+  field: {
+    item: 'Item tested',
+    target: 'Target load',
+    holdTime: 'Hold time',
+    allowedDrop: 'Allowed drop',
+    maximum: 'Maximum load',
+    client: 'Client',
+    site: 'Site',
+    tester: 'Tester',
+    date: 'Date',
+    device: 'Load cell',
+    tare: 'Tare',
+    hold: 'Measured hold',
+    peak: 'Peak',
+    drop: 'Drop',
+    lowest: 'Lowest in hold',
+  },
+  setup: {
+    title: 'New proof test',
+    itemPlaceholder: 'Anchor 1',
+    itemRequired: 'Name the item that you test.',
+    criteria: 'Criteria',
+    targetHint: 'After tare. The hold timer starts at this load.',
+    holdMinutes: 'Hold minutes',
+    holdSeconds: 'Hold seconds',
+    holdRequired: 'Enter a hold time.',
+    dropHint: 'How far below the target the load may fall during the hold.',
+    maximum: 'Maximum load (optional)',
+    maximumHint: 'Before tare. The test fails above this load.',
+    maximumTooLow:
+      'Enter more than {{force}}, the load on the cell at the target.',
+    job: 'For the report',
+    optional: 'Optional',
+    addPhoto: 'Add photo',
+    photo: 'Photo of the item',
+    removePhoto: 'Remove photo',
+    cellDetails: 'Cell details',
+    noCellDetails: 'Add serial number and calibration',
+    serialNumber: 'Serial number {{serialNumber}}',
+    disclaimer:
+      'You set the criteria. Tautline checks them, and certifies compliance with no standard.',
+    start: 'Start test',
+    notStarted: 'The test did not start',
+    alreadyRecording:
+      'This device is already recording. A test needs a log of its own.',
+    stopLog: 'Stop log',
+    openTest: 'Open test',
+    alreadyAtTarget:
+      'The load is already at the target, so the hold will start at once.',
+    noDevice: {
+      title: 'No load cell connected',
+      message: 'Connect a load cell, or turn on simulation to try a test.',
+      action: 'Go to Devices',
+    },
+  },
+  signal: {
+    holding: 'Hold started',
+    complete: 'Hold complete',
+    dropped: 'Hold ended: load fell below the band',
+    gap: 'Hold ended: signal lost',
+    maximumExceeded: 'Maximum load exceeded',
+  },
+  run: {
+    status: {
+      loading: 'Raise the load to {{target}}',
+      holding: 'Holding. Stay at or above {{bandMin}}',
+      dropped: 'The load fell below the band. Raise it to {{target}} again',
+      gap: 'The signal was lost. The hold starts again at {{target}}',
+      complete: 'Hold complete. Release the load, then finish',
+      maximumExceeded: 'Failed: maximum load exceeded. Release the load',
+      overload: 'Failed: the cell is overloaded. Release the load',
+    },
+    holdTimer: 'Hold timer',
+    ofHoldTime: 'of {{holdTime}}',
+    band: 'Band from',
+    stop: 'Stop test',
+    finish: 'Finish test',
+    confirmStop: {
+      title: 'Stop before the hold is complete?',
+      failed: 'The test will be recorded as failed.',
+      inconclusive: 'The test will be recorded as inconclusive.',
+      keepTesting: 'Keep testing',
+      stop: 'Stop',
+    },
+  },
+  verdict: {
+    passed: 'Passed',
+    failed: 'Failed',
+    inconclusive: 'Inconclusive',
+    running: 'Running',
+  },
+  reason: {
+    held: 'The load reached {{target}} and stayed at or above {{bandMin}} for {{holdTime}} without a break.',
+    overload: 'The load cell reported an overload.',
+    maximumExceeded:
+      'The load on the cell reached {{peak}}, above the maximum of {{maximum}}.',
+    dropped:
+      'The load fell below {{bandMin}} before the hold time of {{holdTime}} was over.',
+    gap: 'The signal was lost during the last hold, so the load in that time is unknown.',
+    stoppedEarly:
+      'The test was stopped before the hold time of {{holdTime}} was over.',
+    targetNotReached:
+      'The test was stopped before the load reached {{target}}.',
+    logFailed:
+      'The recording could not continue, so the record of the test is incomplete.',
+    interrupted:
+      'The app closed before the test was finished, so its record is incomplete.',
+  },
+  remark: {
+    holds:
+      'The hold timer started {{count}} times. Separate holds are not added up.',
+    gaps_one: 'The signal was lost once. The load in that time is unknown.',
+    gaps_other:
+      'The signal was lost {{count}} times. The load in those times is unknown.',
+  },
+  result: {
+    measured: 'Measured',
+    details: 'Details',
+    openLog: 'Open log',
+    logDeleted: 'The log of this test has been deleted, so it has no chart.',
+    nextItem: 'Next item',
+    share: 'Share PDF',
+    delete: 'Delete test',
+    deleteTitle: 'Delete the test of {{item}}?',
+    deleteMessage: 'Its verdict and photo are deleted. Its log stays in Logs.',
+    deleted: 'Test deleted',
+    notDeleted: 'The test could not be deleted. Try again.',
+  },
+  notFound: {
+    title: 'This test no longer exists',
+    message: 'It has been deleted from this phone.',
+    action: 'All proof tests',
+  },
+  list: {
+    empty: {
+      title: 'No proof tests yet',
+      message:
+        'Set a target load and a hold time. Tautline times the hold, gives the verdict and makes a PDF report for your client.',
+    },
+    select: 'Select',
+    selectLabel: 'Select tests for a report',
+    selectHint: 'Select the tests for one report.',
+    selectionLimit: 'A report holds at most {{count}} tests.',
+    shareSelection_zero: 'Share PDF',
+    shareSelection_one: 'Share PDF of 1 test',
+    shareSelection_other: 'Share PDF of {{count}} tests',
+  },
+} as const;
