@@ -1,4 +1,4 @@
-import { expect, openTab, press, test } from './support/preview';
+import { expect, openApp, openTab, press, test } from './support/preview';
 import { VIEWPORTS } from './support/previewConfig';
 
 test.beforeEach(async ({ page }) => {
@@ -32,6 +32,7 @@ test('a small phone shows all four forces without scrolling', async ({
 
 test('the app fits the phone frame of a desktop window', async ({ page }) => {
   await page.setViewportSize(VIEWPORTS.desktop);
+  await openApp(page);
 
   await expect(page.getByTestId('app-content')).toHaveCSS('width', '390px');
 });

@@ -36,3 +36,15 @@ test('an alarm shows while a screen has failed to render', async () => {
   expect(screen.getByText('This screen ran into a problem')).toBeOnTheScreen();
   expect(screen.getByTestId('alarm-banner')).toHaveTextContent(/North leg/);
 });
+
+test('the Alarms tab marks an acknowledged alarm until its rule rearms', async () => {
+  const { setForce } = await renderDashboardWithRule();
+  await press('Back');
+  await setForce(11);
+
+  await press('Acknowledge');
+  expect(screen.getByHintText('An alarm is active')).toBeOnTheScreen();
+
+  await setForce(9);
+  expect(screen.queryByHintText('An alarm is active')).toBeNull();
+});

@@ -4,10 +4,8 @@ import { App } from '../../App';
 import { ControlPanel } from './panel/ControlPanel';
 import type { ControlsProps, PreviewContext } from './PreviewContext';
 
-/** Wider than a tablet, and not a touch screen. */
-const desktopWindow = matchMedia(
-  '(min-width: 1200px) and (min-aspect-ratio: 7/5) and (not (pointer: coarse))',
-);
+const frameStyle = document.getElementById('frame-style') as HTMLStyleElement;
+const desktopWindow = matchMedia(frameStyle.media);
 
 const FRAME_INSETS = { top: 36, bottom: 16, left: 0, right: 0 };
 const NO_INSETS = { top: 0, bottom: 0, left: 0, right: 0 };
@@ -28,7 +26,7 @@ export function Preview({
     () => desktopWindow.matches,
   );
   return (
-    <div className={isFramed ? 'preview framed' : 'preview'}>
+    <div className="preview">
       <main className="device">
         <SafeAreaInsetsContext value={isFramed ? FRAME_INSETS : NO_INSETS}>
           <App runtime={runtime} navigationRef={navigationRef} />

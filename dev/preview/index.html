@@ -6,6 +6,20 @@
     <title>Tautline</title>
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="/preview.css" />
+    <!-- The phone frame, in a window that is wider than a tablet and has no touch screen. -->
+    <style
+      id="frame-style"
+      media="(min-width: 1200px) and (min-aspect-ratio: 7/5) and (not (pointer: coarse))"
+    >
+      .device {
+        width: 390px;
+        height: min(844px, 100% - 44px);
+        flex: none;
+        border: 10px solid #050505;
+        border-radius: 52px;
+        box-shadow: 0 0 0 2px #444;
+      }
+    </style>
   </head>
   <body>
     <div id="root">

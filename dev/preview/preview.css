@@ -38,9 +38,9 @@ body {
     sans-serif;
   -webkit-font-smoothing: antialiased;
 }
-h1,
-h2,
-h3 {
+.building h1,
+.panel > h1,
+.panel section > h2 {
   margin: 0;
   font-family: 'Poppins-Medium', sans-serif;
   font-weight: normal;
@@ -74,14 +74,6 @@ h3 {
 }
 .device * {
   scrollbar-width: none;
-}
-.framed .device {
-  width: 390px;
-  height: min(844px, 100% - 44px);
-  flex: none;
-  border: 10px solid #050505;
-  border-radius: 52px;
-  box-shadow: 0 0 0 2px #444;
 }
 .background-cover {
   position: absolute;
@@ -120,10 +112,10 @@ h3 {
   background: #242625;
   break-inside: avoid;
 }
-.panel h1 {
+.panel > h1 {
   font-size: 20px;
 }
-.panel h2 {
+.panel section > h2 {
   color: #3ad04b;
   font-size: 14px;
 }
@@ -156,7 +148,7 @@ h3 {
   width: 120px;
   margin: 0;
 }
-.panel button,
+.panel-buttons button,
 .panel select {
   padding: 5px 12px;
   border: 1px solid #4a4c4b;
@@ -166,7 +158,7 @@ h3 {
   font: inherit;
   cursor: pointer;
 }
-.panel button:hover {
+.panel-buttons button:hover {
   border-color: #3ad04b;
 }
 .panel-buttons {

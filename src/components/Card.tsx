@@ -74,5 +74,5 @@ const useStyles = createThemedStyles(colors => ({
     paddingHorizontal: 8,
   },
   titleGroup: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, paddingVertical: 6 },
 }));

@@ -1,16 +1,11 @@
-import {
-  Children,
-  isValidElement,
-  type PropsWithChildren,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { ColorRole } from '../theme/colors';
 import { SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Measurement } from './Measurement';
 import { Row } from './Row';
+import { WrappingRow } from './WrappingRow';
 
 interface MetricRowProps {
   label: string;
@@ -58,20 +53,13 @@ export function MetricRow({
 /** Lays out MetricRows in two columns. */
 export function MetricGrid({ children }: PropsWithChildren): ReactElement {
   return (
-    <View style={styles.grid}>
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map(child => (
-          <View key={child.key} style={styles.cell}>
-            {child}
-          </View>
-        ))}
-    </View>
+    <WrappingRow gap={SPACING.rowGap} cellStyle={styles.cell}>
+      {children}
+    </WrappingRow>
   );
 }
 
 const styles = StyleSheet.create({
   metric: { flexGrow: 1 },
   cell: { flexGrow: 1, flexBasis: '45%' },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.rowGap },
 });

@@ -2,10 +2,12 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { useIsKeyboardVisible } from '../hooks/useKeyboard';
+import { useRuntime } from '../hooks/useRuntime';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS } from '../theme/metrics';
 import type { TabParamList } from '../types/navigation';
@@ -25,6 +27,12 @@ export function TabBar({
 }: BottomTabBarProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
+  // An acknowledged alarm has no banner, though its force can still be past the limit.
+  const isAlarmActive = useStore(useRuntime().alarms.store, ({ ruleStates }) =>
+    Object.values(ruleStates).some(
+      ruleState => ruleState === 'triggered' || ruleState === 'acknowledged',
+    ),
+  );
   if (useIsKeyboardVisible()) {
     return null;
   }
@@ -34,12 +42,14 @@ export function TabBar({
         const name = route.name as keyof TabParamList;
         const label = t(`common.tabs.${name}`);
         const isSelected = index === state.index;
+        const hasBadge = name === 'Alarms' && isAlarmActive;
         return (
           <Touchable
             key={route.key}
             role="tab"
             aria-selected={isSelected}
             accessibilityLabel={label}
+            accessibilityHint={hasBadge ? t('common.alarmActive') : undefined}
             onPress={() => navigation.navigate(name, route.params)}
             style={styles.tab}
           >
@@ -52,6 +62,11 @@ export function TabBar({
                 size={17}
                 color={isSelected ? 'accent' : 'textSecondary'}
               />
+              {hasBadge && (
+                <View style={styles.badge}>
+                  <Icon name="triangle-exclamation" size={13} color="danger" />
+                </View>
+              )}
             </View>
             <AppText
               variant={isSelected ? 'captionStrong' : 'caption'}
@@ -89,5 +104,6 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     borderRadius: RADIUS.full,
   },
+  badge: { position: 'absolute', top: 0, right: 6 },
   selectedCapsule: { backgroundColor: colors.accentTint },
 }));

@@ -1,4 +1,5 @@
 export const common = {
+  alarmActive: 'An alarm is active',
   back: 'Back',
   cancel: 'Cancel',
   closeMessage: 'Close message',
