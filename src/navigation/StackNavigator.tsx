@@ -22,6 +22,9 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 
+/** For a screen with a horizontal gesture of its own, which iOS 26 would take as a swipe back. */
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
 export function StackNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -34,8 +37,7 @@ export function StackNavigator(): ReactElement {
         <Stack.Screen
           name="Dashboard"
           component={DashboardScreen}
-          // A swipe on this screen switches devices, so only the edge swipes back.
-          options={{ fullScreenGestureEnabled: false }}
+          options={EDGE_SWIPE_ONLY}
         />
         <Stack.Screen name="CellDetails" component={CellDetailsScreen} />
         <Stack.Screen name="Simulation" component={SimulationScreen} />
@@ -43,7 +45,11 @@ export function StackNavigator(): ReactElement {
         <Stack.Screen name="AlarmHistory" component={AlarmHistoryScreen} />
         <Stack.Screen name="Readiness" component={ReadinessScreen} />
         <Stack.Screen name="LogDetail" component={LogDetailScreen} />
-        <Stack.Screen name="PlanEditor" component={PlanEditorScreen} />
+        <Stack.Screen
+          name="PlanEditor"
+          component={PlanEditorScreen}
+          options={EDGE_SWIPE_ONLY}
+        />
         <Stack.Screen
           name="CalculationEditor"
           component={CalculationEditorScreen}

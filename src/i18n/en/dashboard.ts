@@ -17,13 +17,6 @@ export const dashboard = {
     'The cell itself is zeroed by {{force}}. The value here includes that amount.',
   startLog: 'Start log',
   stopLog: 'Stop log',
-  note: {
-    add: 'Add note',
-    label: 'Note',
-    message: 'The note is marked in the log at the moment you save it.',
-    saved: 'Note added',
-    notSaved: 'The note was not saved because the recording has stopped.',
-  },
   menu: {
     addAlarm: 'Add alarm',
     logs: 'Logs',
