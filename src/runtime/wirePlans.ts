@@ -1,9 +1,18 @@
+import { PlanManager } from '../core/plans/PlanManager';
 import type { Foundation } from './createFoundation';
 import type { BillingFeature } from './wireBilling';
 
-export type PlansFeature = object;
+export interface PlansFeature {
+  plans: PlanManager;
+}
 
-export function wirePlans(runtime: Foundation & BillingFeature): PlansFeature {
-  void runtime;
-  return {};
+export function wirePlans({
+  services: { fileSystem },
+  clock,
+  records,
+  entitlements,
+}: Foundation & BillingFeature): PlansFeature {
+  const plans = new PlanManager({ clock, fileSystem, records, entitlements });
+  void plans.deleteAbandonedPhotos();
+  return { plans };
 }
