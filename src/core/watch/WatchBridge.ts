@@ -33,6 +33,8 @@ export class WatchBridge {
   private readonly results = new Map<string, Promise<RefusalReason>>();
   private lastMessageAtMs = -Infinity;
   private lastSnapshotAtMs = -Infinity;
+  /** The devices that the last snapshot showed as live. */
+  private liveDeviceIds: readonly string[] = [];
 
   constructor(private readonly dependencies: Dependencies) {
     dependencies.channel.onMessage(text => this.handleMessage(text));
@@ -96,17 +98,29 @@ export class WatchBridge {
     if (isListening !== this.store.getState().isListening) {
       this.store.setState({ isListening });
     }
-    if (
-      isListening &&
-      nowMs - this.lastSnapshotAtMs >= WATCH_SNAPSHOT_INTERVAL_MS
-    ) {
+    if (isListening && this.isSnapshotDue(nowMs)) {
       this.sendSnapshot();
     }
   }
 
+  /** A value that turns stale does not wait for the interval, or the watch would show it as live for 1.5 s. */
+  private isSnapshotDue(nowMs: number): boolean {
+    const { devices } = this.dependencies;
+    return (
+      nowMs - this.lastSnapshotAtMs >= WATCH_SNAPSHOT_INTERVAL_MS ||
+      this.liveDeviceIds.some(
+        id => devices.getLiveValue(id)?.freshness !== 'live',
+      )
+    );
+  }
+
   private sendSnapshot(): void {
     this.lastSnapshotAtMs = this.dependencies.clock.getMonotonicMs();
-    this.sendMessage(createSnapshot(this.dependencies));
+    const snapshot = createSnapshot(this.dependencies);
+    this.liveDeviceIds = snapshot.devices
+      .filter(device => device.status === 'live')
+      .map(device => device.id);
+    this.sendMessage(snapshot);
   }
 
   private sendMessage(message: PhoneMessage): void {
