@@ -1,15 +1,13 @@
 import type { BinaryString } from '../../services/FileSystem';
 import { logEventSchema, type LogEvent } from '../../types/log';
+import { formatAsciiJson } from '../storage/formatAsciiJson';
+import { parseJson } from '../storage/parseJson';
 
 // An event file has one JSON object a line, in ASCII. A gap has two lines: one
 // when it starts, and one with `endMs` when it ends.
 
 export function encodeEvent(event: LogEvent): BinaryString {
-  const json = JSON.stringify(event).replace(
-    /[\u0080-\uffff]/g,
-    character => `\\u${character.charCodeAt(0).toString(16).padStart(4, '0')}`,
-  );
-  return `${json}\n`;
+  return `${formatAsciiJson(event)}\n`;
 }
 
 /** Collects the lines of an event file, skipping damaged ones. */
@@ -18,7 +16,7 @@ export class EventDecoder {
   private readonly openGaps = new Map<string, { endMs: number | null }>();
 
   addLine(line: BinaryString): void {
-    const event = parseEvent(line);
+    const event = parseJson(line, logEventSchema);
     if (event?.type === 'gap') {
       this.addGap(event);
     } else if (event) {
@@ -42,13 +40,5 @@ export class EventDecoder {
     if (event.endMs === null) {
       this.openGaps.set(event.deviceId, event);
     }
-  }
-}
-
-function parseEvent(line: BinaryString): LogEvent | null {
-  try {
-    return logEventSchema.parse(JSON.parse(line));
-  } catch {
-    return null;
   }
 }

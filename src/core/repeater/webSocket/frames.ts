@@ -1,4 +1,5 @@
 import { Buffer } from 'buffer';
+import { formatAsciiJson } from '../../storage/formatAsciiJson';
 
 // The frame layout of RFC 6455, section 5.2:
 //   byte 0   FIN (1 bit), reserved (3 bits), opcode (4 bits)
@@ -55,10 +56,7 @@ export function encodeFrame(
  * copied about four times faster on Hermes than `Buffer.from` encodes UTF-8.
  */
 export function encodeJsonFrame(value: unknown): Buffer {
-  const json = JSON.stringify(value).replace(
-    /[\u0080-\uffff]/g,
-    unit => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`,
-  );
+  const json = formatAsciiJson(value);
   const payload = new Uint8Array(json.length);
   for (let index = 0; index < json.length; index++) {
     payload[index] = json.charCodeAt(index);
