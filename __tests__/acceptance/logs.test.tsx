@@ -11,6 +11,9 @@ import {
 import { pressAndSettle } from '../support/logScreens';
 import { openTab, press, renderApp } from '../support/renderApp';
 
+// Keeps the timers of lists and tabs from firing outside act().
+jest.useFakeTimers();
+
 test('check 5: a 10-second session exports a header and about 100 rows with ISO timestamps', async () => {
   const testRuntime = createTestRuntime();
   const [deviceId] = startSteadySimulators(testRuntime, 2);

@@ -12,6 +12,9 @@ import {
 } from '../../support/logScreens';
 import { press, runInAct, typeText } from '../../support/renderApp';
 
+// Keeps the timers of lists and tabs from firing outside act().
+jest.useFakeTimers();
+
 /** 60 s at 2 kN, with 6 kN from 5 s to 8 s and a one-sample spike at 50 s. */
 const ROWS = createRows(60_000, offsetMs => {
   if (offsetMs === 50_000) {

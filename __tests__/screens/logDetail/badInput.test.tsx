@@ -8,6 +8,9 @@ import {
   readStatistic,
 } from '../../support/logScreens';
 
+// Keeps the timers of lists and tabs from firing outside act().
+jest.useFakeTimers();
+
 const ROWS = createRows(20_000, () => 2);
 
 test('an empty log says that it has no samples', async () => {

@@ -8,6 +8,9 @@ import {
   settleAnalysis,
 } from '../../support/logScreens';
 
+// Keeps the timers of lists and tabs from firing outside act().
+jest.useFakeTimers();
+
 const ROWS = createRows(20_000, offsetMs => offsetMs / 10_000);
 
 async function openPngPreview() {

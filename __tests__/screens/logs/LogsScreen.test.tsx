@@ -6,6 +6,9 @@ import { START_MS, startLog } from '../../support/logs';
 import { pressAndSettle } from '../../support/logScreens';
 import { openTab, press, renderApp, typeText } from '../../support/renderApp';
 
+// Keeps the timers of lists and tabs from firing outside act().
+jest.useFakeTimers();
+
 const DAY_MS = 86_400_000;
 const DEVICE = {
   id: 'cell-1',
