@@ -114,3 +114,16 @@ test('a failed capture is reported, and can be tried again', async () => {
   expect(screen.getByText('The PNG was not exported')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Share PNG' })).toBeEnabled();
 });
+
+test('the menu exports the log as a PDF report', async () => {
+  const app = await openStoredLog(ROWS);
+  const exportLog = jest
+    .spyOn(app.runtime.reportExporter, 'exportLog')
+    .mockReturnValue(new Promise(() => {}));
+
+  await pressAndSettle(app, 'More actions');
+  await pressAndSettle(app, 'Export PDF report');
+
+  expect(exportLog).toHaveBeenCalledWith(app.sessionId, expect.anything());
+  expect(screen.getByRole('progressbar')).toBeOnTheScreen();
+});

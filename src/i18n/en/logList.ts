@@ -24,6 +24,7 @@ export const logList = {
   failed: 'Failed',
   recovered: 'Recovered',
   actionsFor: 'More actions for {{name}}',
+  exportReport: 'Export PDF report',
   recording: {
     title: 'Recording {{names}}',
     deviceCount: '{{count}} devices',

@@ -5,13 +5,12 @@ import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Dialog } from '../../components/Dialog';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { LogSession } from '../../types/log';
+import { useReportExport } from '../proofTests/useReportExport';
 import { LogDetailsForm } from './LogDetailsForm';
 
 interface LogMenuProps {
   session: LogSession;
   isVisible: boolean;
-  /** Listed between Rename and Delete. */
-  extraActions?: readonly SheetAction[];
   onDismiss(): void;
   onDeleted?(): void;
 }
@@ -20,12 +19,12 @@ interface LogMenuProps {
 export function LogMenu({
   session,
   isVisible,
-  extraActions = [],
   onDismiss,
   onDeleted,
 }: LogMenuProps): ReactElement {
   const { t } = useTranslation();
   const { logs, toasts } = useRuntime();
+  const report = useReportExport();
   const [dialog, setDialog] = useState<'details' | 'deletion' | null>(null);
   const closeDialog = (): void => setDialog(null);
 
@@ -48,7 +47,11 @@ export function LogMenu({
       icon: 'pen',
       onPress: () => setDialog('details'),
     },
-    ...extraActions,
+    {
+      label: t('logList.exportReport'),
+      icon: 'file-pdf',
+      onPress: () => void report.exportLog(session.id),
+    },
   ];
   if (session.state !== 'recording') {
     actions.push({
@@ -84,6 +87,7 @@ export function LogMenu({
         onConfirm={() => void deleteLog()}
         onCancel={closeDialog}
       />
+      {report.dialog}
     </>
   );
 }

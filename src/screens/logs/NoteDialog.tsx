@@ -35,7 +35,7 @@ export function NoteDialog({
       message={t('logList.note.message')}
       label={t('logList.note.label')}
       schema={noteSchema.shape.text}
-      onSubmit={text => void saveNote(text)}
+      onSubmit={saveNote}
       onCancel={onClose}
     />
   );
