@@ -26,7 +26,7 @@ export const plans = {
     replace: 'Replace',
   },
   editor: {
-    hint: 'Tap to add a point. Drag to move it. Hold to delete it.',
+    hint: 'Tap to add. Drag to move. Hold to delete.',
     zoom: 'Zoom in or out',
     save: 'Save plan',
     saved: 'Plan saved',

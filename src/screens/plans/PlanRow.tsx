@@ -44,7 +44,7 @@ export function PlanRow({
         badge={
           isDraft && <Badge label={t('plans.draft.badge')} color="warning" />
         }
-        subtitle={details.join(' · ')}
+        subtitle={details.join(isDraft ? '\n' : ' · ')}
         leading={<PlanThumbnail photo={getPlanPhoto(plan)} />}
         onPress={onOpen}
         trailing={
