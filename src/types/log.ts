@@ -33,9 +33,15 @@ const logSessionSchema = z.object({
   name: z.string(),
   description: z.string(),
   state: z.enum(['recording', 'stopped', 'failed']),
-  /** `interrupted`: the process ended. `metadataLost`: listed from its CSV alone. */
+  /** `interrupted`: the process ended. `metadataLost`: listed from its CSV alone. `rowsLost`: its CSV was damaged afterward. */
   failureReason: z
-    .enum(['lowStorage', 'writeError', 'interrupted', 'metadataLost'])
+    .enum([
+      'lowStorage',
+      'writeError',
+      'interrupted',
+      'metadataLost',
+      'rowsLost',
+    ])
     .nullable(),
   startedAt: z.number(),
   /** Null while recording, and until an interrupted log has been read. */

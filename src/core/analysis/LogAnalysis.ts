@@ -48,7 +48,8 @@ export class LogAnalysis {
       if (options.signal?.aborted) {
         throw new FileTaskError('canceled');
       }
-      return new LogReader(session, scanner, repair);
+      const checkedSession = this.markLostRows(session, scanner.csv);
+      return new LogReader(checkedSession, scanner, repair);
     });
   }
 
@@ -76,6 +77,17 @@ export class LogAnalysis {
       }
       return session;
     });
+  }
+
+  /** Fails an ended session whose CSV has lost rows, because its statistics may miss the peak. */
+  private markLostRows(session: LogSession, csv: CsvFile): LogSession {
+    const { id, state, byteLength, failureReason } = session;
+    const hasLostRows = state !== 'recording' && csv.endOffset < byteLength;
+    if (!hasLostRows || failureReason === 'rowsLost') {
+      return session;
+    }
+    const changes = { state: 'failed', failureReason: 'rowsLost' } as const;
+    return this.dependencies.logs.updateSession(id, changes) ?? session;
   }
 
   /** Falls back to the CSV alone while the recorder owns the summaries, or when storage is full. */

@@ -20,6 +20,8 @@ export const logs = {
       'The app closed while recording. All but the last few seconds is saved.',
     metadataLost:
       'Recovered from its file. Its name, tare and alarm limits were lost.',
+    rowsLost:
+      'The file of this log is damaged. Its chart and statistics show only the part that can still be read.',
   },
   continuedTitle: 'Recording continues in a new log',
   continuedBody: '{{name}} reached the size limit of 1 GB.',
