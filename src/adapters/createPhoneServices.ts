@@ -57,7 +57,7 @@ export function createPhoneServices(channelNames: ChannelNames): Services {
     fileSharer: phoneFileSharer,
     fileSystem: phoneFileSystem,
     fontLoader: phoneFontLoader,
-    networkInfo: createNetworkInfo(),
+    networkInfo: createNetworkInfo(appLifecycle),
     notifier: new NotifeeNotifier(channelNames.alerts, storage),
     photoPicker: phonePhotoPicker,
     screenWakeLock: new PhoneScreenWakeLock(appLifecycle),
