@@ -1,3 +1,4 @@
+import type { AppLifecycle } from '../services/AppLifecycle';
 import type { Services } from '../services/Services';
 import { createFoundation, type Foundation } from './createFoundation';
 import { wireAlarms, type AlarmsFeature } from './wireAlarms';
@@ -43,8 +44,27 @@ export function createRuntime(services: Services): Runtime {
   const withRepeater = addFeature(withProofTests, wireRepeater);
   const withWatch = addFeature(withRepeater, wireWatch);
   const runtime = addFeature(withWatch, wireBackground);
-  runtime.devices.restoreConnections();
+  // Android also starts the process for a notification event, and refuses a foreground service then.
+  runOnceInForeground(services.appLifecycle, () =>
+    runtime.devices.restoreConnections(),
+  );
   return runtime;
+}
+
+function runOnceInForeground(
+  appLifecycle: AppLifecycle,
+  action: () => void,
+): void {
+  if (appLifecycle.isForeground()) {
+    action();
+    return;
+  }
+  const unsubscribe = appLifecycle.onChange(isForeground => {
+    if (isForeground) {
+      unsubscribe();
+      action();
+    }
+  });
 }
 
 function addFeature<Base extends object, Feature extends object>(
