@@ -19,7 +19,7 @@ const TOAST_CONFIG: ToastConfig = {
 
 /** Shows `runtime.toasts` one at a time. */
 export function ToastOutlet(): ReactElement {
-  const { toasts, scheduler } = useRuntime();
+  const { alerts, toasts, scheduler } = useRuntime();
   const insets = useSafeAreaInsets();
   const [queue, setQueue] = useState<readonly ToastMessage[]>([]);
   const message: ToastMessage | undefined = queue[0];
@@ -32,8 +32,17 @@ export function ToastOutlet(): ReactElement {
     [toasts],
   );
 
+  useEffect(
+    () =>
+      alerts.acknowledgements.subscribe(({ key }) =>
+        setQueue(queued => queued.filter(({ alertKey }) => alertKey !== key)),
+      ),
+    [alerts],
+  );
+
   useEffect(() => {
     if (!message) {
+      Toast.hide();
       return;
     }
     const dismiss = (): void =>
@@ -63,11 +72,15 @@ function enqueueToast(
   added: ToastMessage,
 ): ToastMessage[] {
   const others = queue.filter(
-    ({ title, body }) => title !== added.title || body !== added.body,
+    queued => getIdentity(queued) !== getIdentity(added),
   );
   const messages = [...others, added];
   return [
     ...messages.filter(({ tone }) => tone === 'danger'),
     ...messages.filter(({ tone }) => tone !== 'danger'),
   ];
+}
+
+function getIdentity({ alertKey, title, body }: ToastMessage): string {
+  return alertKey ?? JSON.stringify([title, body]);
 }

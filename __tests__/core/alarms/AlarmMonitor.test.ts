@@ -145,7 +145,7 @@ describe('tare and units', () => {
 
     sendForce('north', 3.5);
 
-    expect(shownToasts).toEqual([
+    expect(shownToasts).toMatchObject([
       {
         tone: 'danger',
         title: 'north: 3.50 kN before tare',

@@ -54,7 +54,7 @@ export class AlertChannels {
     const { unit } = settings.getSettings();
     const text = formatAlertMessage(request.message, unit);
     if (isForeground && !isRepetition) {
-      toasts.emit({ tone: TOAST_TONES[kind], ...text });
+      toasts.emit({ tone: TOAST_TONES[kind], alertKey: key, ...text });
     } else if (!isForeground && notify) {
       void notificationAccess.notify({ id: key, ...text, sound });
     }
