@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { connectFakeCell } from '../../support/cells';
 import {
   createTestRuntime,
+  grantOptions,
   type TestRuntime,
 } from '../../support/createTestRuntime';
 import { openTab, press, renderApp, runInAct } from '../../support/renderApp';
@@ -74,6 +75,27 @@ describe('readiness check', () => {
 
     expect(
       screen.getByRole('button', { name: 'Readiness check, Ready' }),
+    ).toBeVisible();
+  });
+
+  test('names a calculation whose alarm lacks an input', async () => {
+    const testRuntime = await createRuntimeWithRule();
+    const { alarms, calculations } = testRuntime.runtime;
+    await grantOptions(testRuntime, 'pro');
+    calculations.saveCalculation({
+      name: 'Total',
+      op: 'sum',
+      deviceSlots: [1, 2],
+      anglesDeg: [0, 0],
+      unit: 'kN',
+      isPinned: true,
+    });
+    alarms.addRule(calculations.listCalculations()[0].id, { threshold: 40 });
+
+    await openReadiness(testRuntime);
+
+    expect(
+      screen.getByText('Its alarm cannot fire. Slot 2 is empty.'),
     ).toBeVisible();
   });
 

@@ -2,6 +2,7 @@ import { translate } from '../../i18n';
 import type { NotificationPermission } from '../../services/Notifier';
 import type { Services } from '../../services/Services';
 import type { AlarmRule } from '../../types/alarm';
+import type { Calculation } from '../../types/calculation';
 import type { Device } from '../../types/device';
 import { formatByteCount } from '../format/numbers';
 import { listEnabledRules } from './alarmStatus';
@@ -38,6 +39,7 @@ interface ReadinessFacts {
   devices: readonly Device[];
   batteryPcts: Readonly<Record<string, number | null | undefined>>;
   rules: readonly AlarmRule[];
+  calculations: readonly Calculation[];
 }
 
 /** Never rejects. What cannot be read counts as a problem. */
@@ -61,6 +63,9 @@ export function listReadinessChecks(facts: ReadinessFacts): ReadinessCheck[] {
     facts.hasServiceFailed && createFailedCheck('service', { type: 'retry' }),
     system && checkStorage(system),
     checkSignal(devices),
+    ...facts.calculations.map(calculation =>
+      checkInputs(calculation, devices, facts.rules),
+    ),
     checkBatteries(devices, facts.batteryPcts),
     devices.length > 0 && checkRules(devices, facts.rules),
     !facts.areFaultAlertsEnabled &&
@@ -142,6 +147,30 @@ function checkSignal(devices: readonly Device[]): ReadinessCheck {
         : translate('alarms.readiness.signal.problem', {
             names: joinNames(silentDevices),
           }),
+    fix: { type: 'openDevices' },
+  };
+}
+
+/** Null unless the calculation has an enabled rule, and some but not all of its slots are empty. */
+function checkInputs(
+  { id, name, deviceSlots }: Calculation,
+  devices: readonly Device[],
+  rules: readonly AlarmRule[],
+): ReadinessCheck | null {
+  const emptySlots = deviceSlots.filter(slot =>
+    devices.every(device => device.slot !== slot),
+  );
+  const isIncomplete =
+    emptySlots.length > 0 && emptySlots.length < deviceSlots.length;
+  if (!isIncomplete || listEnabledRules(rules, id).length === 0) {
+    return null;
+  }
+  return {
+    title: name,
+    detail: translate('alarms.readiness.emptySlots', {
+      count: emptySlots.length,
+      slots: emptySlots.join(', '),
+    }),
     fix: { type: 'openDevices' },
   };
 }

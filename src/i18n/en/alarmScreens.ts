@@ -156,6 +156,8 @@ export const alarmScreens = {
       none: 'None is connected.',
       problem: 'No signal from {{names}}.',
     },
+    emptySlots_one: 'Its alarm cannot fire. Slot {{slots}} is empty.',
+    emptySlots_other: 'Its alarm cannot fire. Slots {{slots}} are empty.',
     batteries: {
       title: 'Cell batteries',
       ok: 'Lowest is {{batteryPct}}%',

@@ -27,9 +27,9 @@ export function ReadinessScreen(): ReactElement {
             : t('alarms.readiness.ready')
         }
       >
-        {checks.map(({ title, detail, fix }) => (
+        {checks.map(({ title, detail, fix }, index) => (
           <Row
-            key={title}
+            key={index}
             icon={fix ? 'triangle-exclamation' : 'circle-check'}
             iconColor={fix ? 'warning' : 'accent'}
             title={title}

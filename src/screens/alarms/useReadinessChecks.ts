@@ -7,6 +7,7 @@ import {
   type ReadinessCheck,
   type SystemStatus,
 } from '../../core/alarms/readiness';
+import { useCalculations } from '../../hooks/useCalculations';
 import { useDevices } from '../../hooks/useDevices';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -39,6 +40,7 @@ export function useReadinessChecks(): ReadinessCheck[] {
       ),
     ),
     rules: useStore(alarms.store, state => state.rules),
+    calculations: useCalculations(),
   });
 }
 
