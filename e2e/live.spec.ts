@@ -46,3 +46,22 @@ test('a tap beside a sheet closes it', async ({ page }) => {
 
   await expect(page.getByRole('dialog')).toBeHidden();
 });
+
+test('a small phone keeps the force in view under an alarm banner', async ({
+  page,
+}) => {
+  await page.setViewportSize(VIEWPORTS.small);
+  await page.getByTestId('tile-1').click();
+  await press(page, 'Start log');
+
+  await page.evaluate(() => {
+    const { alarms, devices } = window.tautline.runtime;
+    devices.rename('sim-1', 'Northeast mainstage truss bridle point 1');
+    [0.5, 1].forEach(threshold => alarms.addRule('sim-1', { threshold }));
+  });
+
+  await expect(page.getByTestId('alarm-banner')).toBeVisible();
+  await expect(page.getByTestId('dashboard-force')).toBeInViewport({
+    ratio: 1,
+  });
+});

@@ -73,6 +73,13 @@ const useStyles = createThemedStyles(colors => ({
     marginVertical: -6,
     paddingHorizontal: 8,
   },
-  titleGroup: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
-  title: { flexShrink: 1, paddingVertical: 6 },
+  titleGroup: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    paddingVertical: 6,
+  },
+  title: { flexShrink: 1, maxWidth: '100%' },
 }));

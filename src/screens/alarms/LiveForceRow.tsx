@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { ForceValue } from '../../components/ForceValue';
 import { IconLabel } from '../../components/IconLabel';
 import { MetricRow } from '../../components/MetricRow';
@@ -34,15 +35,17 @@ export function LiveForceRow({
           : 'alarms.form.now',
       )}
       accent={willFire ? 'warning' : 'accent'}
-      value={<ForceValue forceKn={forceKn} unit={target.unit} size="large" />}
-      accessory={
-        willFire && (
-          <IconLabel
-            icon="triangle-exclamation"
-            color="warning"
-            label={t('alarms.form.alreadyPast')}
-          />
-        )
+      value={
+        <View style={styles.line}>
+          <ForceValue forceKn={forceKn} unit={target.unit} size="large" />
+          {willFire && (
+            <IconLabel
+              icon="triangle-exclamation"
+              color="warning"
+              label={t('alarms.form.alreadyPast')}
+            />
+          )}
+        </View>
       }
     />
   );
@@ -65,3 +68,13 @@ function useLiveForceKn(
   }
   return basis === 'gross' ? deviceValue.lastGrossKn : deviceValue.lastValue;
 }
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 8,
+  },
+});

@@ -15,6 +15,8 @@ import { DeviceStatus } from './DeviceStatus';
 
 /** The share of the screen's width that the force may take from the name. */
 const FORCE_WIDTH_FRACTION = 0.26;
+/** On a narrower screen, the force beside a long name would break its words. */
+const MIN_WIDTH_FOR_FORCE_BESIDE_NAME = 360;
 
 interface DeviceRowProps extends Pick<RowProps, 'onPress' | 'trailing'> {
   device: Device;
@@ -31,6 +33,8 @@ export function DeviceRow({
     return level === 'triggered' || level === 'acknowledged';
   });
   const isLost = device.state === 'lost' || device.state === 'disconnected';
+  const isNarrow = useContentSize().width < MIN_WIDTH_FOR_FORCE_BESIDE_NAME;
+  const force = <LiveForce deviceId={device.id} isInAlarm={isInAlarm} />;
   return (
     <Row
       title={device.name}
@@ -40,9 +44,11 @@ export function DeviceRow({
       }
       badge={device.transport === 'sim' && <SimBadge />}
       subtitle={<DeviceStatus device={device} isInAlarm={isInAlarm} />}
-      value={<LiveForce deviceId={device.id} isInAlarm={isInAlarm} />}
+      value={!isNarrow && force}
       {...rowProps}
-    />
+    >
+      {isNarrow && force}
+    </Row>
   );
 }
 
