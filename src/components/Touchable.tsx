@@ -6,8 +6,9 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
-interface TouchableProps extends Omit<PressableProps, 'style'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPressIn'> {
   accessibilityLabel: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -16,13 +17,21 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 export function Touchable({
   style,
   disabled,
+  onPress,
   ...pressableProps
 }: TouchableProps): ReactElement {
+  const { recordTouch, acceptPress } = useDoubleTapGuard();
   return (
     <Pressable
       role="button"
       disabled={disabled}
       {...pressableProps}
+      onPressIn={recordTouch}
+      onPress={event => {
+        if (acceptPress()) {
+          onPress?.(event);
+        }
+      }}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,

@@ -42,6 +42,8 @@ export function LogButtons({ device }: { device: Device }): ReactElement {
   return (
     <View style={styles.row}>
       <PillButton
+        // Start and Stop are separate controls, so that a double tap cannot press both.
+        key={sessionId ? 'stop' : 'start'}
         label={t(sessionId ? 'dashboard.stopLog' : 'dashboard.startLog')}
         icon={sessionId ? 'stop' : 'circle'}
         variant={sessionId ? 'danger' : 'primary'}
