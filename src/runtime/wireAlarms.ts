@@ -47,6 +47,7 @@ export function wireAlarms(
   calculations.samples.subscribe(({ calculationId, t, grossKn, netKn }) =>
     monitor.evaluate(calculationId, t, grossKn, netKn),
   );
+  calculations.resets.subscribe(id => monitor.resetTarget(id));
   calculations.removals.subscribe(id =>
     alarms.listRules(id).forEach(rule => alarms.deleteRule(rule.id)),
   );

@@ -110,3 +110,44 @@ test('deleting a calculation deletes its rules', async () => {
 
   expect(alarms.listRules()).toEqual([]);
 });
+
+test('a total that is past its limit fires again after an input is reconnected by hand', async () => {
+  const { devices, connectDevices, sendForce, countTriggers } =
+    await createTotalHarness();
+  sendForce('north', 21);
+  sendForce('east', 21);
+
+  devices.disconnect('east');
+  connectDevices('east');
+  sendForce('north', 21);
+  sendForce('east', 21);
+
+  expect(countTriggers()).toBe(2);
+});
+
+test("a total's latch survives a dropout of an input", async () => {
+  const { sendForce, holdForce, countTriggers } = await createTotalHarness();
+  sendForce('east', 21);
+
+  holdForce('north', 21, 3500);
+  sendForce('east', 21);
+  holdForce('north', 21, 300);
+
+  expect(countTriggers()).toBe(1);
+});
+
+test('an edited formula that is past the limit fires again', async () => {
+  const { calculations, calculationId, sendForce, countTriggers } =
+    await createTotalHarness();
+  sendForce('north', 50);
+  sendForce('east', 50);
+
+  calculations.saveCalculation(
+    { ...calculations.getCalculation(calculationId), op: 'max' },
+    calculationId,
+  );
+  sendForce('north', 50);
+  sendForce('east', 50);
+
+  expect(countTriggers()).toBe(2);
+});

@@ -67,7 +67,7 @@ export class AlarmMonitor {
     }
   }
 
-  /** For a manual disconnect. A dropout keeps its latches. */
+  /** For a manual disconnect or an edited formula. A dropout keeps its latches. */
   resetTarget(targetId: string): void {
     this.latchesByTarget
       .get(targetId)

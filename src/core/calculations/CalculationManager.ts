@@ -42,6 +42,8 @@ export class CalculationManager {
   readonly samples = new Emitter<CalculationSample>();
   /** The id of each deleted calculation. */
   readonly removals = new Emitter<string>();
+  /** The id of each calculation whose formula is edited, or whose input is disconnected manually. */
+  readonly resets = new Emitter<string>();
 
   private entries: readonly Entry[] = [];
 
@@ -64,6 +66,13 @@ export class CalculationManager {
         evaluator.setDevices(state.devices),
       ),
     );
+    devices.stateChanges.subscribe(({ device }) => {
+      if (device.state === 'disconnected') {
+        this.listCalculations()
+          .filter(({ deviceSlots }) => deviceSlots.includes(device.slot))
+          .forEach(({ id }) => this.resets.emit(id));
+      }
+    });
     scheduler.onTick(nowMs =>
       this.entries.forEach(({ evaluator }) => evaluator.handleTick(nowMs)),
     );
@@ -114,6 +123,9 @@ export class CalculationManager {
         ? this.entries.map(entry => (entry === oldEntry ? newEntry : entry))
         : [...this.entries, newEntry],
     );
+    if (oldEntry && oldEntry.evaluator !== newEntry.evaluator) {
+      this.resets.emit(id);
+    }
     return { status: 'saved', id };
   }
 
