@@ -52,7 +52,7 @@ export type AlarmEvent = { targetId: string; t: number } & (
   | { type: 'trigger'; rule: AlarmRule; forceKn: number; message: AlertMessage }
   | { type: 'rearm'; rule: AlarmRule; forceKn: number }
   | { type: 'acknowledge' }
-  | { type: 'fault'; fault: FaultKind }
+  | { type: 'fault'; fault: FaultKind; message: AlertMessage }
 );
 
 export const ALARM_RULE_RECORD: RecordDefinition<AlarmRule> = {

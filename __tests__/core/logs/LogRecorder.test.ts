@@ -258,6 +258,20 @@ describe('events', () => {
     ]);
   });
 
+  test("the cell's own overload is stored, without a rule", async () => {
+    const { app, cell, stopAndReadEvents } = await startManualLog();
+    cell.isOverloaded = true;
+    sendForces(app, cell, [30, 30]);
+    expect(await stopAndReadEvents()).toEqual([
+      {
+        type: 'alarm',
+        t: START_MS + 25,
+        deviceId: cell.id,
+        text: 'Leg: cell overloaded. Load is beyond its range',
+      },
+    ]);
+  });
+
   test('an oscillating force stores one alarm a second', async () => {
     const { app, cell, alarms, stopAndReadEvents } = await startManualLog();
     alarms.addRule(cell.id, { threshold: 3 });

@@ -175,17 +175,13 @@ export class FaultMonitor {
       targetId === undefined
         ? ''
         : describeTarget(this.dependencies, targetId).targetLabel;
-    alerts.raise({
-      key: getAlertKey(fault),
-      kind: 'fault',
-      targetId,
-      message: {
-        title: translate(`alarms.faults.${kind}.title`, { name, batteryPct }),
-        body: translate(`alarms.faults.${kind}.body`),
-      },
-    });
+    const message = {
+      title: translate(`alarms.faults.${kind}.title`, { name, batteryPct }),
+      body: translate(`alarms.faults.${kind}.body`),
+    };
+    alerts.raise({ key: getAlertKey(fault), kind: 'fault', targetId, message });
     if (targetId !== undefined) {
-      alarms.events.emit({ type: 'fault', fault: kind, targetId, t });
+      alarms.events.emit({ type: 'fault', fault: kind, targetId, t, message });
     }
   }
 

@@ -39,16 +39,23 @@ export class OverloadMonitor {
     const name = describeTarget(this.dependencies, targetId).targetLabel;
     this.overloadedIds = [...this.overloadedIds, targetId];
     // The force in such a frame is only a lower bound, so the alert gives none.
+    const message = {
+      title: translate('alarms.faults.overload.title', { name }),
+      body: translate('alarms.faults.overload.body'),
+    };
     alerts.raise({
       key: getAlertKey(targetId),
       kind: 'alarm',
       targetId,
-      message: {
-        title: translate('alarms.faults.overload.title', { name }),
-        body: translate('alarms.faults.overload.body'),
-      },
+      message,
     });
-    alarms.events.emit({ type: 'fault', fault: 'overload', targetId, t });
+    alarms.events.emit({
+      type: 'fault',
+      fault: 'overload',
+      targetId,
+      t,
+      message,
+    });
   }
 }
 

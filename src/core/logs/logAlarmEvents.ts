@@ -1,4 +1,6 @@
 import { translate } from '../../i18n';
+import type { AlarmEvent } from '../../types/alarm';
+import type { AlertMessage } from '../../types/alert';
 import type { AlarmManager } from '../alarms/AlarmManager';
 import { formatAlertMessage } from '../alarms/alarmText';
 import type { CalculationManager } from '../calculations/CalculationManager';
@@ -17,7 +19,7 @@ interface Dependencies {
   settings: SettingsManager;
 }
 
-/** Adds triggers and acknowledgements to the active logs. A calculation's go to the logs of its inputs. */
+/** Adds triggers, cell overloads and acknowledgements to the active logs. A calculation's go to the logs of its inputs. */
 export function logAlarmEvents({
   alarms,
   calculations,
@@ -41,6 +43,19 @@ export function logAlarmEvents({
     recorder.addEvent(deviceIds, { type, t, deviceId, text });
   };
 
+  const addAlarm = (
+    key: string,
+    event: AlarmEvent & { message: AlertMessage },
+  ): void => {
+    const lastTriggerMs = lastTriggerTimesMs.get(key) ?? -Infinity;
+    if (event.t - lastTriggerMs >= MIN_TRIGGER_INTERVAL_MS) {
+      lastTriggerTimesMs.set(key, event.t);
+      const { unit } = settings.getSettings();
+      const { title, body } = formatAlertMessage(event.message, unit);
+      addEvent('alarm', event, translate('logs.event.alarm', { title, body }));
+    }
+  };
+
   alarms.events.subscribe(event => {
     if (event.type === 'acknowledge') {
       const target =
@@ -51,17 +66,10 @@ export function logAlarmEvents({
       });
       addEvent('acknowledgement', event, text);
     } else if (event.type === 'trigger') {
-      const lastTriggerMs = lastTriggerTimesMs.get(event.rule.id) ?? -Infinity;
-      if (event.t - lastTriggerMs >= MIN_TRIGGER_INTERVAL_MS) {
-        lastTriggerTimesMs.set(event.rule.id, event.t);
-        const { unit } = settings.getSettings();
-        const { title, body } = formatAlertMessage(event.message, unit);
-        addEvent(
-          'alarm',
-          event,
-          translate('logs.event.alarm', { title, body }),
-        );
-      }
+      addAlarm(event.rule.id, event);
+    } else if (event.type === 'fault' && event.fault === 'overload') {
+      // The CSV has no flag column, so only this event says that its forces are lower bounds.
+      addAlarm(event.targetId, event);
     }
   });
 }

@@ -45,6 +45,7 @@ export function InputRow({
           <ForceValue
             forceKn={value.lastValue}
             freshness={value.freshness}
+            isLowerBound={value.isOverloaded}
             unit={calculation.unit}
             size="small"
           />
