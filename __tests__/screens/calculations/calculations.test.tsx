@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { startSteadySimulators } from '../../support/cells';
 import {
   createTestRuntime,
@@ -41,6 +41,19 @@ test('a free user sees what calculations do and can open Upgrade', async () => {
 test("a sum shows each leg's share", async () => {
   await saveSum(await openCalculations());
   expect(screen.getByText('63% of the load')).toBeOnTheScreen();
+});
+
+test('a double tap on Save creates one calculation', async () => {
+  const { runtime } = await openCalculations();
+  await press('New calculation');
+  const saveButton = screen.getByRole('button', { name: 'Save' });
+
+  await runInAct(() => {
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+  });
+
+  expect(runtime.calculations.listCalculations()).toHaveLength(1);
 });
 
 test('angles make the result a vertical load, labelled so', async () => {

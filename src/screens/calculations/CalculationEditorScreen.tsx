@@ -59,6 +59,10 @@ export function CalculationEditorScreen({
 
   // RecordStorage reports the `notSaved` status; the form stays open for another try.
   const saveCalculation = (fields: CalculationFields): void => {
+    // A second tap during the closing transition would add a duplicate.
+    if (!navigation.isFocused()) {
+      return;
+    }
     const { status } = calculations.saveCalculation(fields, calculationId);
     if (status === 'saved') {
       guard.allowLeaving();
