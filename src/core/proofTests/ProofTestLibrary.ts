@@ -55,7 +55,7 @@ export class ProofTestLibrary {
   }
 
   /** Deletes a finished test and its photo, and keeps its log. Returns false when nothing was deleted. */
-  async deleteTest(id: string): Promise<boolean> {
+  deleteTest(id: string): boolean {
     const test = this.getTest(id);
     if (
       !test ||
@@ -66,7 +66,7 @@ export class ProofTestLibrary {
     }
     this.publishTests(this.listOtherTests(id));
     if (test.photo) {
-      await deletePhoto(this.fileSystem, test.photo);
+      void deletePhoto(this.fileSystem, test.photo);
     }
     return true;
   }

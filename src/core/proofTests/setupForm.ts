@@ -1,5 +1,6 @@
 import { z, type ZodType } from 'zod';
 import { translate } from '../../i18n';
+import type { Device } from '../../types/device';
 import type { ProofCriteria, ProofSetup } from '../../types/proofTest';
 import type { ForceUnit } from '../../types/units';
 import {
@@ -23,7 +24,7 @@ const MAX_HOLD_MINUTES = 480;
 const MAX_HOLD_SECONDS = 3600;
 
 export type SetupFormValues = Record<
-  | Exclude<keyof ProofSetup, 'criteria'>
+  | Exclude<keyof ProofSetup, 'criteria' | 'deviceId'>
   | 'target'
   | 'holdMinutes'
   | 'holdSeconds'
@@ -32,11 +33,11 @@ export type SetupFormValues = Record<
   string
 >;
 
-export interface SetupFormOptions {
+interface SetupFormOptions {
   unit: ForceUnit;
   /** The values with which the form opened. A force that was not edited keeps its exact value. */
   initial: ProofSetup | null;
-  getTareKn(deviceId: string): number;
+  device: Pick<Device, 'id' | 'tareOffset'>;
 }
 
 export function createLoadSchema(
@@ -53,11 +54,10 @@ export function createLoadSchema(
 export function createSetupFormSchema({
   unit,
   initial,
-  getTareKn,
+  device,
 }: SetupFormOptions): ZodType<ProofSetup, SetupFormValues> {
   return z
     .object({
-      deviceId: z.string(),
       item: createLineSchema(MAX_ITEM_LENGTH).refine(
         item => item !== '',
         translate('proofTests.setup.itemRequired'),
@@ -80,7 +80,7 @@ export function createSetupFormSchema({
         fields;
       const holdMs =
         Math.round((holdMinutes ?? 0) * 60 + (holdSeconds ?? 0)) * 1000;
-      const grossTargetKn = target + getTareKn(job.deviceId);
+      const grossTargetKn = target + device.tareOffset;
       const addError = (field: keyof SetupFormValues, message: string): void =>
         context.addIssue({ code: 'custom', path: [field], message });
       if (holdMs === 0) {
@@ -100,14 +100,13 @@ export function createSetupFormSchema({
         allowedDropPct: allowedDrop,
         maximumKn: maximum,
       };
-      return { ...job, criteria };
+      return { ...job, deviceId: device.id, criteria };
     });
 }
 
 /** Without a `setup`, the criteria are blank: the app suggests none. */
 export function getSetupFormValues(
   setup: ProofSetup | null,
-  deviceId: string,
   unit: ForceUnit,
 ): SetupFormValues {
   const {
@@ -121,7 +120,6 @@ export function getSetupFormValues(
   const formatLoad = (forceKn?: number | null): string =>
     forceKn ? formatForceInput(forceKn, unit) : '';
   return {
-    deviceId,
     item,
     client,
     site,

@@ -12,12 +12,12 @@ import {
 } from '../proofTests/proofTexts';
 import { formatForceWithUnit, NO_VALUE } from '../units/force';
 
-type Outcome = 'met' | 'notMet' | 'notShown';
+type Outcome = 'met' | 'notMet' | 'notProven';
 
 const OUTCOME_TONES = {
   met: 'success',
   notMet: 'danger',
-  notShown: 'warning',
+  notProven: 'warning',
 } as const;
 
 /** One row for each criterion: what was required, what was measured, and whether it was met. */
@@ -53,7 +53,7 @@ export function createCriteriaTable(
           value: formatLoad(criteria.targetKn),
         }),
         formatPeakCell('net'),
-        createOutcomeCell(holdCount > 0 ? 'met' : 'notShown'),
+        createOutcomeCell(holdCount > 0 ? 'met' : 'notProven'),
       ],
       [
         translate('report.test.continuousHold'),
@@ -102,7 +102,7 @@ function getHoldOutcome({ measurements }: FinishedProofTest): Outcome {
   if (measurements.phase === 'complete') {
     return 'met';
   }
-  return measurements.hasDropped ? 'notMet' : 'notShown';
+  return measurements.hasDropped ? 'notMet' : 'notProven';
 }
 
 function getMaximumCell({
@@ -117,5 +117,5 @@ function getMaximumCell({
     return NO_VALUE;
   }
   const isIncomplete = reason === 'interrupted' || reason === 'logFailed';
-  return createOutcomeCell(isIncomplete ? 'notShown' : 'met');
+  return createOutcomeCell(isIncomplete ? 'notProven' : 'met');
 }

@@ -42,16 +42,14 @@ export const proofTests = {
     addPhoto: 'Add photo',
     photo: 'Photo of the item',
     removePhoto: 'Remove photo',
-    cellDetails: 'Cell details',
     noCellDetails: 'Add serial number and calibration',
     serialNumber: 'Serial number {{serialNumber}}',
     disclaimer:
       'You set the criteria. Tautline checks them, and certifies compliance with no standard.',
     start: 'Start test',
-    notStarted: 'The test did not start',
     alreadyRecording:
       'This device is already recording. A test needs a log of its own.',
-    stopLog: 'Stop log',
+    alreadyTesting: 'A test is already running on this device.',
     openTest: 'Open test',
     alreadyAtTarget:
       'The load is already at the target, so the hold will start at once.',
@@ -80,7 +78,7 @@ export const proofTests = {
     },
     holdTimer: 'Hold timer',
     ofHoldTime: 'of {{holdTime}}',
-    band: 'Band from',
+    saving: 'Saving the test',
     stop: 'Stop test',
     finish: 'Finish test',
     confirmStop: {
@@ -122,7 +120,7 @@ export const proofTests = {
       'The signal was lost {{count}} times. The load in those times is unknown.',
   },
   result: {
-    measured: 'Measured',
+    chart: 'Chart of the test',
     details: 'Details',
     openLog: 'Open log',
     logDeleted: 'The log of this test has been deleted, so it has no chart.',
@@ -145,9 +143,8 @@ export const proofTests = {
       message:
         'Set a target load and a hold time. Tautline times the hold, gives the verdict and makes a PDF report for your client.',
     },
-    select: 'Select',
-    selectLabel: 'Select tests for a report',
-    selectHint: 'Select the tests for one report.',
+    select: 'Select tests for a report',
+    selectTitle: 'Select tests',
     selectionLimit: 'A report holds at most {{count}} tests.',
     shareSelection_zero: 'Share PDF',
     shareSelection_one: 'Share PDF of 1 test',

@@ -11,7 +11,8 @@ export const report = {
     simulated: 'SIMULATED',
     simulatedNote: 'SIMULATED DATA · NOT A REAL MEASUREMENT',
     continued: '{{heading}} (continued)',
-    missingGlyphs: '? replaces a character that this report cannot print',
+    missingGlyphs:
+      'Characters that this report cannot print are simplified or shown as ?',
   },
   timeZone: 'Time zone',
   overdue: '{{date}} (overdue)',
@@ -52,7 +53,7 @@ export const report = {
     outcome: 'Result',
     met: 'Met',
     notMet: 'Not met',
-    notShown: 'Not shown',
+    notProven: 'Not proven',
     atLeast: 'At least {{value}}',
     atMost: 'At most {{value}}',
     notSet: 'Not set',
@@ -64,7 +65,7 @@ export const report = {
     netTarget: 'Target load, after tare',
     grossMaximum: 'Maximum load, before tare',
     method:
-      'Every reading of the load cell was evaluated. A hold starts at the target load, and ends below the allowed drop or after more than 1 s without a reading. The tester set the criteria; this report claims compliance with no standard.',
+      'Every reading of the load cell was evaluated. A hold starts at the target load, and ends below the allowed drop or after more than 1 s without a reading. The drop is measured during the required hold time. The tester set the criteria; this report claims compliance with no standard.',
   },
   summary: {
     title: 'Summary of {{count}} tests',
@@ -90,6 +91,6 @@ export const report = {
     limit: 'Alarm limit',
     timePastLimit: 'Time past limit',
     cells: 'Load cells',
-    cellsNote: 'Cell details are those stored on the day of issue.',
+    cellsNote: 'The load cell details are those stored on the day of issue.',
   },
 } as const;

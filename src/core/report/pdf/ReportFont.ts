@@ -115,8 +115,8 @@ export class ReportFont {
       ) {
         return codePoint;
       }
+      this.hasMissingGlyphs = true;
     }
-    this.hasMissingGlyphs = true;
     return REPLACEMENT_CHARACTER.charCodeAt(0);
   }
 }

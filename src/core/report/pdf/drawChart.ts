@@ -18,7 +18,7 @@ import {
   type TextStyle,
 } from './style';
 
-const CHART_HEIGHT = 180;
+const CHART_HEIGHT = 176;
 const LEGEND_HEIGHT = 2 * TEXT.caption.lineHeight;
 /** The geometry is laid out for labels of size 12. */
 const SCALE = TEXT.caption.size / 12;
@@ -112,12 +112,13 @@ export async function drawChart(
   geometry.timeTicks.forEach(({ labelX, label }) =>
     drawLabel(label, [labelX, bottom + 14], 'middle'),
   );
-  geometry.thresholds.forEach(({ labelY, label }) =>
-    drawLabel(label, [plot.x + 6, labelY - 4], 'start', {
-      ...TEXT.caption,
-      color: dangerColor,
-    }),
-  );
-  flow.y += CHART_HEIGHT;
+  for (const { labelY, label } of geometry.thresholds) {
+    const style = { ...TEXT.caption, color: dangerColor };
+    const width = canvas.measureText(label, style) / SCALE + 6;
+    const backdrop = { x: plot.x + 3, y: labelY - 11, width, height: 14 };
+    drawPaths([getRectanglePath(backdrop)], { fill: COLORS.paper });
+    drawLabel(label, [plot.x + 6, labelY - 4], 'start', style);
+  }
+  flow.y += CHART_HEIGHT + 2;
   drawLegend(flow, chart);
 }

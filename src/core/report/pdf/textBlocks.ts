@@ -47,7 +47,7 @@ export function drawParagraph(
 ): void {
   const style = tone
     ? { ...TEXT.body, color: TONE_COLORS[tone].text }
-    : TEXT.caption;
+    : TEXT.body;
   drawWrappedText(flow, text, style);
 }
 
