@@ -10,8 +10,6 @@ import {
 
 const TEXT_OPERATORS = /\/(\S+) [\d.]+ Tf\n(\S+) (\S+) Td\n<(\w*)> Tj/g;
 
-export type PdfPage = Awaited<ReturnType<typeof readPdfPages>>[number];
-
 /** Parses a report as a viewer would: its text comes from each font's Unicode map. */
 export async function readPdfPages(bytes: Uint8Array) {
   const pdf = await PDFDocument.load(new Uint8Array(bytes), {
@@ -22,12 +20,12 @@ export async function readPdfPages(bytes: Uint8Array) {
 }
 
 function readPage(page: PDFPage) {
-  const { Font, XObject } = page.node.normalizedEntries();
   const contents = page.node.lookup(PDFName.of('Contents'), PDFArray);
   const operators = contents
     .asArray()
     .map((_, index) => decodeStream(contents.lookup(index, PDFRawStream)))
     .join('');
+  const { Font, XObject } = page.node.normalizedEntries();
   const mapsByFontKey = new Map(
     Font.keys().map(key => [
       key.decodeText(),

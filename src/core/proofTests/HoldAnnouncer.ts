@@ -31,32 +31,25 @@ export class HoldAnnouncer {
   private phase: ProofMeasurements['phase'] = 'loading';
   private holdCount = 0;
   private signaledAtMs = -Infinity;
-  private hasRaisedAlarm = false;
+  private hasFailed = false;
 
   constructor(
     private readonly test: ProofTest,
     private readonly dependencies: AnnouncerDependencies,
   ) {}
 
-  /** Runs on every frame and tick. Returns true when it announced a change. */
+  /** Runs on every frame and tick. Returns true for each new phase, and for a failure. */
   announceChanges(measurements: ProofMeasurements, nowMs: number): boolean {
-    const { phase, holdCount, hasExceededMaximum } = measurements;
-    if (hasExceededMaximum && !this.hasRaisedAlarm) {
-      this.hasRaisedAlarm = true;
-      this.raiseMaximumAlarm(nowMs);
-      return true;
+    const { phase, holdCount } = measurements;
+    // A chime in a test that has failed would suggest a pass.
+    if (findLimitFailure(measurements)) {
+      return this.announceFailure(measurements, nowMs);
     }
     const hasChanged = phase !== this.phase || holdCount !== this.holdCount;
     const isDue =
       phase === 'complete' ||
       nowMs - this.signaledAtMs >= MIN_SIGNAL_INTERVAL_MS;
-    // A chime in a test that has failed would suggest a pass.
-    if (
-      !hasChanged ||
-      !isDue ||
-      phase === 'loading' ||
-      findLimitFailure(measurements)
-    ) {
+    if (!hasChanged || !isDue || phase === 'loading') {
       return false;
     }
     this.phase = phase;
@@ -68,6 +61,18 @@ export class HoldAnnouncer {
 
   cancelNotification(): void {
     this.dependencies.channels.cancelNotification(this.getHoldKey());
+  }
+
+  /** The cell's overload flag has an alarm of its own. */
+  private announceFailure(measurements: ProofMeasurements, t: number): boolean {
+    if (this.hasFailed) {
+      return false;
+    }
+    this.hasFailed = true;
+    if (measurements.hasExceededMaximum) {
+      this.raiseMaximumAlarm(t);
+    }
+    return true;
   }
 
   /** Bypasses the alert center, whose banner would need an acknowledgement for every hold. */

@@ -45,7 +45,7 @@ export const proofTests = {
     noCellDetails: 'Add serial number and calibration',
     serialNumber: 'Serial number {{serialNumber}}',
     disclaimer:
-      'You set the criteria. Tautline checks them, and certifies compliance with no standard.',
+      'You set the criteria. The report does not claim compliance with any standard.',
     start: 'Start test',
     alreadyRecording:
       'This device is already recording. A test needs a log of its own.',
@@ -69,12 +69,12 @@ export const proofTests = {
   run: {
     status: {
       loading: 'Raise the load to {{target}}',
-      holding: 'Holding. Stay at or above {{bandMin}}',
+      holding: 'Hold at or above {{bandMin}}',
       dropped: 'The load fell below the band. Raise it to {{target}} again',
       gap: 'The signal was lost. The hold starts again at {{target}}',
-      complete: 'Hold complete. Release the load, then finish',
-      maximumExceeded: 'Failed: maximum load exceeded. Release the load',
-      overload: 'Failed: the cell is overloaded. Release the load',
+      complete: 'Hold complete. Release the load',
+      maximumExceeded: 'Failed: maximum load exceeded',
+      overload: 'Failed: the cell was overloaded',
     },
     holdTimer: 'Hold timer',
     ofHoldTime: 'of {{holdTime}}',

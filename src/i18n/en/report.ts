@@ -39,7 +39,7 @@ export const report = {
   },
   photo: {
     heading: 'Photo',
-    unavailable: 'The photo is missing, or is not a JPEG or PNG file.',
+    unavailable: 'The photo is missing, or its format cannot be printed.',
   },
   signature: { name: 'Tested by', signature: 'Signature', date: 'Date' },
   test: {
@@ -65,7 +65,7 @@ export const report = {
     netTarget: 'Target load, after tare',
     grossMaximum: 'Maximum load, before tare',
     method:
-      'Every reading of the load cell was evaluated. A hold starts at the target load, and ends below the allowed drop or after more than 1 s without a reading. The drop is measured during the required hold time. The tester set the criteria; this report claims compliance with no standard.',
+      'Every reading of the load cell was evaluated. A hold starts at the target load, and ends below the allowed drop or after more than 1 s without a reading. The drop is measured during the required hold time. The tester set the criteria; this report does not claim compliance with any standard.',
   },
   summary: {
     title: 'Summary of {{count}} tests',

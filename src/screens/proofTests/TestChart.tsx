@@ -14,8 +14,10 @@ import { useTheme } from '../../theme/useTheme';
 import type { TaskOptions } from '../../types/analysis';
 import type { ProofTest } from '../../types/proofTest';
 import { TaskErrorNotice } from '../logDetail/TaskErrorNotice';
-import { CHART_COLUMN_COUNT } from '../logDetail/useLogGeometry';
 import { useLogTask } from '../logDetail/useLogTask';
+
+/** About one column per point of a phone's plot. */
+const CHART_COLUMN_COUNT = 360;
 
 /** The whole log of a finished test, with its target band and maximum. */
 export function TestChart({ test }: { test: ProofTest }): ReactElement {

@@ -52,11 +52,9 @@ export class Canvas {
     readonly page: PDFPage,
     private readonly fonts: ReportFonts,
   ) {
-    const addFont = ({ pdfFont }: ReportFont): PDFName =>
-      page.node.newFontDictionary(pdfFont.name, pdfFont.ref);
     this.fontKeys = {
-      regular: addFont(fonts.regular),
-      bold: addFont(fonts.bold),
+      regular: page.node.newFontDictionary('Regular', fonts.regular.ref),
+      bold: page.node.newFontDictionary('Bold', fonts.bold.ref),
     };
     page.pushOperators(setLineJoin(LineJoinStyle.Round));
   }

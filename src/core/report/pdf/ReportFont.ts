@@ -1,5 +1,6 @@
-import fontkit, { type Font } from '@pdf-lib/fontkit';
-import { PDFHexString, type PDFDocument, type PDFFont } from 'pdf-lib';
+import fontkit, { type Font, type Glyph } from '@pdf-lib/fontkit';
+import { PDFHexString, type PDFContext, type PDFRef } from 'pdf-lib';
+import { FontEmbedder } from './FontEmbedder';
 
 const REPLACEMENT_CHARACTER = '?';
 /** The font has Devanagari glyphs, but they are unreadable without shaping. */
@@ -7,7 +8,7 @@ const NEEDS_SHAPING = /[\u0900-\u097f]/;
 /** Marks that normalization could not combine, joiners, variation selectors and control characters. */
 const INVISIBLE_CHARACTERS = /[\p{M}\p{Cf}\p{Cc}]/gu;
 
-interface Glyph {
+interface EncodedGlyph {
   /** The glyph id as four hexadecimal digits: its code in a fully embedded font. */
   code: string;
   widthEm: number;
@@ -19,17 +20,22 @@ interface Glyph {
  */
 export class ReportFont {
   hasMissingGlyphs = false;
-  private readonly glyphs = new Map<string, Glyph>();
+  private readonly glyphs = new Map<string, EncodedGlyph>();
+  private readonly face: Font;
+  private readonly usedGlyphs: Glyph[] = [];
 
-  private constructor(
-    readonly pdfFont: PDFFont,
-    private readonly face: Font,
-  ) {}
+  /** Pages refer to the font by `ref` before `embed` has defined it. */
+  constructor(
+    readonly ref: PDFRef,
+    private readonly bytes: Uint8Array,
+  ) {
+    this.face = fontkit.create(bytes);
+  }
 
-  /** Embeds the whole font, because subsetting waits for a JavaScript timer. */
-  static async embed(pdf: PDFDocument, bytes: Uint8Array): Promise<ReportFont> {
-    pdf.registerFontkit(fontkit);
-    return new ReportFont(await pdf.embedFont(bytes), fontkit.create(bytes));
+  /** Call it once, after the last text has been drawn. */
+  async embed(context: PDFContext): Promise<void> {
+    const embedder = new FontEmbedder(this.face, this.bytes, this.usedGlyphs);
+    await embedder.embedIntoContext(context, this.ref);
   }
 
   measureText(text: string, size: number): number {
@@ -79,18 +85,20 @@ export class ReportFont {
     return pieces;
   }
 
-  private listGlyphs(text: string): Glyph[] {
+  private listGlyphs(text: string): EncodedGlyph[] {
     return Array.from(normalizeText(text), character =>
       this.getGlyph(character),
     );
   }
 
-  private getGlyph(character: string): Glyph {
+  private getGlyph(character: string): EncodedGlyph {
     let glyph = this.glyphs.get(character);
     if (!glyph) {
-      const { id, advanceWidth } = this.face.glyphForCodePoint(
+      const fontGlyph = this.face.glyphForCodePoint(
         this.findPrintableCodePoint(character),
       );
+      const { id, advanceWidth } = fontGlyph;
+      this.usedGlyphs.push(fontGlyph);
       glyph = {
         code: id.toString(16).padStart(4, '0'),
         widthEm: advanceWidth / this.face.unitsPerEm,

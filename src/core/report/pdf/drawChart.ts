@@ -18,7 +18,7 @@ import {
   type TextStyle,
 } from './style';
 
-const CHART_HEIGHT = 176;
+const CHART_HEIGHT = 164;
 const LEGEND_HEIGHT = 2 * TEXT.caption.lineHeight;
 /** The geometry is laid out for labels of size 12. */
 const SCALE = TEXT.caption.size / 12;

@@ -27,7 +27,7 @@ const MAX_FIELD_LINE_COUNT = 12;
 const VERDICT_LABEL_WIDTH = 140;
 const VERDICT_PADDING = 12;
 const VERDICT_MIN_HEIGHT = 48;
-const SIGNATURE_HEIGHT = 36;
+const SIGNATURE_HEIGHT = 32;
 
 function drawWrappedText(flow: PageFlow, text: string, style: TextStyle): void {
   for (const line of flow.wrapText(text, style, CONTENT_WIDTH)) {

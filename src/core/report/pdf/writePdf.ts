@@ -41,8 +41,8 @@ export async function writePdf(
   pdf.setCreator(APP_NAME);
   pdf.setCreationDate(new Date(report.issuedAt));
   const flow = new PageFlow(pdf, {
-    regular: await embedFont(pdf, 'Poppins-Regular', task),
-    bold: await embedFont(pdf, 'Poppins-SemiBold', task),
+    regular: await loadFont(pdf, 'Poppins-Regular', task),
+    bold: await loadFont(pdf, 'Poppins-SemiBold', task),
   });
   for (const [index, { reference, blocks }] of report.sections.entries()) {
     flow.addPage(reference);
@@ -57,6 +57,9 @@ export async function writePdf(
     await yieldThread();
     drawPageFrame(flow, pageIndex, report);
   }
+  for (const font of Object.values(flow.fonts)) {
+    await font.embed(pdf.context);
+  }
   await pdf.flush();
   const { fileSystem } = fileReader;
   await new PdfFileWriter(pdf.context, fileSystem, path, yieldThread).writeFile(
@@ -64,7 +67,7 @@ export async function writePdf(
   );
 }
 
-async function embedFont(
+async function loadFont(
   pdf: PDFDocument,
   name: FontName,
   { fontLoader, yieldThread }: PdfTask,
@@ -73,11 +76,7 @@ async function embedFont(
   const bytes = new Uint8Array(file.length);
   copyBinaryString(file, bytes, 0);
   await yieldThread();
-  const font = await ReportFont.embed(pdf, bytes);
-  await yieldThread();
-  // Compresses one font now, where `flush` would compress all without a pause.
-  await font.pdfFont.embed();
-  return font;
+  return new ReportFont(pdf.context.nextRef(), bytes);
 }
 
 function drawBlock(
