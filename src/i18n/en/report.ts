@@ -1,6 +1,5 @@
 export const report = {
   export: {
-    action: 'Share PDF report',
     running: 'Making the report',
     failed: 'The report was not made',
   },

@@ -4,10 +4,12 @@ import type { Yielder } from '../createYielder';
 
 /** Well under the engines' limits on the number of arguments. */
 const CHUNK_BYTE_LENGTH = 8192;
+/** A multiple of 4, so that each chunk decodes by itself. */
+const BASE64_CHUNK_LENGTH = 32_768;
 
 // `Buffer` converts through an array of numbers, which is several times slower on Hermes.
 
-export function copyBinaryString(
+function copyBinaryString(
   text: BinaryString,
   bytes: Uint8Array,
   offset: number,
@@ -24,6 +26,22 @@ export function convertToBinaryString(bytes: Uint8Array): BinaryString {
     chunks.push(Reflect.apply(String.fromCharCode, null, chunk));
   }
   return chunks.join('');
+}
+
+/** `base64` has no line breaks. */
+export async function decodeBase64(
+  base64: string,
+  yieldThread: Yielder,
+): Promise<Uint8Array> {
+  const bytes = new Uint8Array((base64.length * 3) / 4);
+  let byteLength = 0;
+  for (let start = 0; start < base64.length; start += BASE64_CHUNK_LENGTH) {
+    const chunk = atob(base64.slice(start, start + BASE64_CHUNK_LENGTH));
+    copyBinaryString(chunk, bytes, byteLength);
+    byteLength += chunk.length;
+    await yieldThread();
+  }
+  return bytes.subarray(0, byteLength);
 }
 
 /** Resolves to no bytes for a missing file. */

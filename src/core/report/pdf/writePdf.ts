@@ -3,7 +3,7 @@ import type { FontLoader, FontName } from '../../../services/FontLoader';
 import type { Report, ReportBlock } from '../../../types/report';
 import type { FileReader } from '../../logs/FileReader';
 import type { Yielder } from '../createYielder';
-import { copyBinaryString } from './bytes';
+import { decodeBase64 } from './bytes';
 import { drawChart } from './drawChart';
 import { drawPageFrame } from './drawPageFrame';
 import { drawPhoto } from './drawPhoto';
@@ -72,10 +72,8 @@ async function loadFont(
   name: FontName,
   { fontLoader, yieldThread }: PdfTask,
 ): Promise<ReportFont> {
-  const file = atob(await fontLoader.readFontBase64(name));
-  const bytes = new Uint8Array(file.length);
-  copyBinaryString(file, bytes, 0);
-  await yieldThread();
+  const base64 = await fontLoader.readFontBase64(name);
+  const bytes = await decodeBase64(base64, yieldThread);
   return new ReportFont(pdf.context.nextRef(), bytes);
 }
 
