@@ -7,7 +7,8 @@ module.exports = mergeConfig(getDefaultConfig(path.dirname(__dirname)), {
   resolver: {
     platforms: ['web'],
     resolverMainFields: ['browser', 'module', 'main'],
-    unstable_conditionNames: ['browser'],
+    // pdf-lib's ES build imports tslib 1, whose `import` entry works only under Node.
+    unstable_conditionNames: ['browser', 'module'],
     useWatchman: false,
     resolveRequest: (context, moduleName, platform) =>
       context.resolveRequest(
