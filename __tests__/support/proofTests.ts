@@ -18,7 +18,7 @@ export const CRITERIA: ProofCriteria = {
   maximumKn: 12,
 };
 
-export function readFontFile(name: string) {
+function readFontFile(name: string) {
   return readFileSync(
     path.join(__dirname, `../../src/assets/fonts/${name}.ttf`),
   );

@@ -97,6 +97,14 @@ export async function drawChart(
     strokeWidth: 1,
     dashes: [5, 4],
   });
+  for (const { labelY, label } of geometry.thresholds) {
+    const style = { ...TEXT.caption, color: dangerColor };
+    const width = canvas.measureText(label, style) / SCALE + 6;
+    const backdrop = { x: plot.x + 3, y: labelY - 11, width, height: 14 };
+    drawPaths([getRectanglePath(backdrop)], { fill: COLORS.paper });
+    drawLabel(label, [plot.x + 6, labelY - 4], 'start', style);
+  }
+  // After the labels, so that none of them hides a peak.
   for (const { series, linePath, dotsPath } of geometry.lines) {
     await yieldThread();
     const stroke = SLOT_COLORS[series.slot];
@@ -112,13 +120,6 @@ export async function drawChart(
   geometry.timeTicks.forEach(({ labelX, label }) =>
     drawLabel(label, [labelX, bottom + 14], 'middle'),
   );
-  for (const { labelY, label } of geometry.thresholds) {
-    const style = { ...TEXT.caption, color: dangerColor };
-    const width = canvas.measureText(label, style) / SCALE + 6;
-    const backdrop = { x: plot.x + 3, y: labelY - 11, width, height: 14 };
-    drawPaths([getRectanglePath(backdrop)], { fill: COLORS.paper });
-    drawLabel(label, [plot.x + 6, labelY - 4], 'start', style);
-  }
   flow.y += CHART_HEIGHT + 2;
   drawLegend(flow, chart);
 }
