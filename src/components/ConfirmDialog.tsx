@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ButtonRow } from './ButtonRow';
 import { Dialog } from './Dialog';
-import { PillButton } from './PillButton';
+import { DialogButtons } from './DialogButtons';
 
 interface ConfirmDialogProps {
   isVisible: boolean;
@@ -17,28 +15,19 @@ interface ConfirmDialogProps {
 }
 
 export function ConfirmDialog({
-  confirmLabel,
-  cancelLabel,
-  isDestructive,
-  onConfirm,
-  onCancel,
-  ...dialogProps
+  isVisible,
+  title,
+  message,
+  ...buttonProps
 }: ConfirmDialogProps): ReactElement {
-  const { t } = useTranslation();
   return (
-    <Dialog {...dialogProps} onDismiss={onCancel}>
-      <ButtonRow>
-        <PillButton
-          label={cancelLabel ?? t('common.cancel')}
-          variant="secondary"
-          onPress={onCancel}
-        />
-        <PillButton
-          label={confirmLabel}
-          variant={isDestructive ? 'danger' : 'primary'}
-          onPress={onConfirm}
-        />
-      </ButtonRow>
+    <Dialog
+      isVisible={isVisible}
+      title={title}
+      message={message}
+      onDismiss={buttonProps.onCancel}
+    >
+      <DialogButtons {...buttonProps} />
     </Dialog>
   );
 }

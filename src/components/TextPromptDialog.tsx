@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z, type ZodType } from 'zod';
-import { ButtonRow } from './ButtonRow';
 import { Dialog } from './Dialog';
-import { PillButton } from './PillButton';
+import { DialogButtons } from './DialogButtons';
 import { NumberField, TextField } from './TextField';
 
 interface PromptFormProps<Value> {
@@ -74,18 +73,12 @@ function PromptForm<Value>({
         selectTextOnFocus
         onSubmitEditing={() => void submit()}
       />
-      <ButtonRow>
-        <PillButton
-          label={t('common.cancel')}
-          variant="secondary"
-          onPress={onCancel}
-        />
-        <PillButton
-          label={submitLabel ?? t('common.save')}
-          isLoading={formState.isSubmitting}
-          onPress={submit}
-        />
-      </ButtonRow>
+      <DialogButtons
+        confirmLabel={submitLabel ?? t('common.save')}
+        isLoading={formState.isSubmitting}
+        onConfirm={submit}
+        onCancel={onCancel}
+      />
     </>
   );
 }

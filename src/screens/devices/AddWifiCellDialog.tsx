@@ -2,10 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ButtonRow } from '../../components/ButtonRow';
 import { Dialog } from '../../components/Dialog';
+import { DialogButtons } from '../../components/DialogButtons';
 import { EndpointFields } from '../../components/EndpointFields';
-import { PillButton } from '../../components/PillButton';
 import { endpointFormSchema } from '../../core/repeater/endpointInput';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { Endpoint } from '../../types/endpoint';
@@ -62,14 +61,11 @@ function AddressForm({ onSubmit, onCancel }: AddressFormProps): ReactElement {
         autoFocus
         onSubmit={submit}
       />
-      <ButtonRow>
-        <PillButton
-          label={t('common.cancel')}
-          variant="secondary"
-          onPress={onCancel}
-        />
-        <PillButton label={t('devices.connect')} onPress={submit} />
-      </ButtonRow>
+      <DialogButtons
+        confirmLabel={t('devices.connect')}
+        onConfirm={submit}
+        onCancel={onCancel}
+      />
     </>
   );
 }

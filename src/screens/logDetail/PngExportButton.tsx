@@ -1,9 +1,9 @@
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { ButtonRow } from '../../components/ButtonRow';
 import { useLayoutSize } from '../../components/chart/useLayoutSize';
 import { Dialog } from '../../components/Dialog';
+import { DialogButtons } from '../../components/DialogButtons';
 import { PillButton } from '../../components/PillButton';
 import { isSimulatedSession } from '../../core/logs/sessions';
 import { useContentSize } from '../../hooks/useContentSize';
@@ -130,19 +130,13 @@ function PngPreview({
         </View>
       </ThemeContext>
       {failedTask && <TaskErrorNotice task={failedTask} />}
-      <ButtonRow>
-        <PillButton
-          label={t('common.cancel')}
-          variant="secondary"
-          onPress={onClose}
-        />
-        <PillButton
-          label={t('logDetail.png.share')}
-          isLoading={isSharing || (!isReady && !failedTask)}
-          isDisabled={!isReady}
-          onPress={() => sheetRef.current && void sharePng(sheetRef.current)}
-        />
-      </ButtonRow>
+      <DialogButtons
+        confirmLabel={t('logDetail.png.share')}
+        isLoading={isSharing || (!isReady && !failedTask)}
+        isDisabled={!isReady}
+        onConfirm={() => sheetRef.current && void sharePng(sheetRef.current)}
+        onCancel={onClose}
+      />
     </>
   );
 }

@@ -3,8 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { ButtonRow } from '../../components/ButtonRow';
-import { PillButton } from '../../components/PillButton';
+import { DialogButtons } from '../../components/DialogButtons';
 import { PillSelector } from '../../components/PillSelector';
 import { NumberField } from '../../components/TextField';
 import {
@@ -62,14 +61,11 @@ export function ThresholdForm({
         selectTextOnFocus
         onSubmitEditing={() => void submit()}
       />
-      <ButtonRow>
-        <PillButton
-          label={t('common.cancel')}
-          variant="secondary"
-          onPress={onCancel}
-        />
-        <PillButton label={t('logDetail.threshold.apply')} onPress={submit} />
-      </ButtonRow>
+      <DialogButtons
+        confirmLabel={t('logDetail.threshold.apply')}
+        onConfirm={submit}
+        onCancel={onCancel}
+      />
     </>
   );
 }

@@ -2,9 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ButtonRow } from '../../components/ButtonRow';
+import { DialogButtons } from '../../components/DialogButtons';
 import { Notice } from '../../components/Notice';
-import { PillButton } from '../../components/PillButton';
 import { TextField } from '../../components/TextField';
 import { logDetailsSchema } from '../../core/logs/logSchemas';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -51,14 +50,11 @@ export function LogDetailsForm({
       {formState.errors.root && (
         <Notice tone="danger" message={t('logList.details.failed')} />
       )}
-      <ButtonRow>
-        <PillButton
-          label={t('common.cancel')}
-          variant="secondary"
-          onPress={onClose}
-        />
-        <PillButton label={t('common.save')} onPress={submit} />
-      </ButtonRow>
+      <DialogButtons
+        confirmLabel={t('common.save')}
+        onConfirm={submit}
+        onCancel={onClose}
+      />
     </>
   );
 }
