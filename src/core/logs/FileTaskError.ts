@@ -16,6 +16,10 @@ export class FileTaskError extends Error {
   }
 }
 
+export function getErrorCode(error: unknown): FileTaskErrorCode {
+  return error instanceof FileTaskError ? error.code : 'readError';
+}
+
 /** Gives `code` to any error of `task` that is not yet a FileTaskError. */
 export async function runFileTask<Result>(
   code: FileTaskErrorCode,

@@ -6,10 +6,10 @@ import { IconButton } from '../../components/IconButton';
 import { PillButton } from '../../components/PillButton';
 import type { ChartView } from '../../core/chart/ChartView';
 import { getDurationMs } from '../../core/chart/viewport';
+import { getErrorCode } from '../../core/logs/FileTaskError';
 import { useRuntime } from '../../hooks/useRuntime';
 import { SPACING } from '../../theme/metrics';
 import type { OpenLog } from '../../types/analysis';
-import { getErrorCode } from './useLogTask';
 
 interface ChartToolbarProps {
   log: OpenLog;

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../components/ActionSheet';
 import { Dialog } from '../../components/Dialog';
 import { PillButton } from '../../components/PillButton';
-import { ProgressBar } from '../../components/ProgressBar';
 import { getDurationMs } from '../../core/chart/viewport';
 import { formatTimeRange } from '../../core/format/dates';
 import { formatDuration } from '../../core/format/durations';
@@ -27,14 +26,14 @@ export function CsvExportButton({
   const { t } = useTranslation();
   const [isChoosing, setIsChoosing] = useState(false);
   const csvExport = useCsvExport(sessionId);
-  const { state, start, cancel } = csvExport;
+  const { exportRange } = csvExport;
   return (
     <>
       <PillButton
         label={t('logDetail.csv.export')}
         icon="file-csv"
         onPress={() =>
-          selectedRange ? setIsChoosing(true) : void start(null, log)
+          selectedRange ? setIsChoosing(true) : void exportRange(null, log)
         }
       />
       {log && selectedRange && (
@@ -46,37 +45,20 @@ export function CsvExportButton({
               label: t('logDetail.statistics.selectedRange'),
               description: formatTimeRange(selectedRange),
               icon: 'arrows-left-right-to-line',
-              onPress: () => void start(selectedRange, log),
+              onPress: () => void exportRange(selectedRange, log),
             },
             {
               label: t('logDetail.statistics.wholeLog'),
               description: formatTimeRange(log.range),
               icon: 'file-lines',
-              onPress: () => void start(null, log),
+              onPress: () => void exportRange(null, log),
             },
           ]}
           onDismiss={() => setIsChoosing(false)}
         />
       )}
       {log && <RowLimitDialog log={log} csvExport={csvExport} />}
-      {state.status === 'running' && (
-        <Dialog
-          isVisible
-          title={t('logDetail.csv.exporting')}
-          isDismissedByScrim={false}
-          onDismiss={cancel}
-        >
-          <ProgressBar
-            fraction={state.progress}
-            accessibilityLabel={t('logDetail.csv.exporting')}
-          />
-          <PillButton
-            label={t('common.cancel')}
-            variant="secondary"
-            onPress={cancel}
-          />
-        </Dialog>
-      )}
+      {csvExport.dialog}
     </>
   );
 }
@@ -91,44 +73,44 @@ const ROW_LIMIT_MARGIN = 0.95;
 
 function RowLimitDialog({
   log,
-  csvExport: { state, start, cancel },
+  csvExport: { exportRange, oversizedExport, dismissOversizedExport },
 }: RowLimitDialogProps): ReactElement | null {
   const { t } = useTranslation();
-  if (state.status !== 'tooLong') {
+  if (oversizedExport === null) {
     return null;
   }
-  const range = state.range ?? log.range;
+  const range = oversizedExport.range ?? log.range;
   const durationMs = Math.floor(
     (getDurationMs(range) * SPREADSHEET_ROW_LIMIT * ROW_LIMIT_MARGIN) /
-      state.rowCount,
+      oversizedExport.rowCount,
   );
   return (
     <Dialog
       isVisible
       title={t('logDetail.csv.rowLimit.title')}
       message={t('logDetail.csv.rowLimit.message', {
-        rowCount: formatCount(state.rowCount),
+        rowCount: formatCount(oversizedExport.rowCount),
         rowLimit: formatCount(SPREADSHEET_ROW_LIMIT),
       })}
-      onDismiss={cancel}
+      onDismiss={dismissOversizedExport}
     >
       <PillButton
         label={t('logDetail.csv.rowLimit.exportRange', {
           duration: formatDuration(durationMs),
         })}
         onPress={() =>
-          void start({ ...range, endMs: range.startMs + durationMs }, log)
+          void exportRange({ ...range, endMs: range.startMs + durationMs }, log)
         }
       />
       <PillButton
         label={t('logDetail.csv.rowLimit.exportAll')}
         variant="secondary"
-        onPress={() => void start(state.range)}
+        onPress={() => void exportRange(oversizedExport.range)}
       />
       <PillButton
         label={t('common.cancel')}
         variant="outline"
-        onPress={cancel}
+        onPress={dismissOversizedExport}
       />
     </Dialog>
   );

@@ -5,6 +5,7 @@ import { useLayoutSize } from '../../components/chart/useLayoutSize';
 import { Dialog } from '../../components/Dialog';
 import { DialogButtons } from '../../components/DialogButtons';
 import { PillButton } from '../../components/PillButton';
+import { getErrorCode } from '../../core/logs/FileTaskError';
 import { isSimulatedSession } from '../../core/logs/sessions';
 import { useContentSize } from '../../hooks/useContentSize';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -16,7 +17,7 @@ import type { LogSession } from '../../types/log';
 import { PNG_WIDTH, PngSheet } from './PngSheet';
 import { TaskErrorNotice } from './TaskErrorNotice';
 import type { LogAnalysis } from './useLogAnalysis';
-import { getErrorCode, useLogTask } from './useLogTask';
+import { useLogTask } from './useLogTask';
 
 interface PngExportProps {
   session: LogSession;

@@ -1,72 +1,53 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFileExport } from '../../components/useFileExport';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { OpenLog, TimeRange } from '../../types/analysis';
 import { SPREADSHEET_ROW_LIMIT } from '../../types/export';
-import { getErrorCode } from './useLogTask';
 
-/** A null range is the whole log. */
-type CsvExportState =
-  | { status: 'idle' }
-  | { status: 'running'; progress: number }
-  | { status: 'tooLong'; range: TimeRange | null; rowCount: number };
-
-export interface CsvExport {
-  state: CsvExportState;
-  /** Given `log`, it stops at `tooLong` when a spreadsheet could not open the result. */
-  start(range: TimeRange | null, log?: OpenLog): Promise<void>;
-  cancel(): void;
+/** An export that a spreadsheet could not open. A null range is the whole log. */
+interface OversizedExport {
+  range: TimeRange | null;
+  rowCount: number;
 }
 
-/** Writes a CSV and opens the share sheet. Leaving the screen cancels it. */
+export interface CsvExport {
+  /** Given `log`, it counts the rows first, and stops with `oversizedExport` when there are too many. */
+  exportRange(range: TimeRange | null, log?: OpenLog): Promise<void>;
+  oversizedExport: OversizedExport | null;
+  dismissOversizedExport(): void;
+  /** Shows the progress. Render it anywhere in the screen. */
+  dialog: ReactElement;
+}
+
 export function useCsvExport(sessionId: string): CsvExport {
   const { t } = useTranslation();
-  const { csvExporter, exporter, toasts } = useRuntime();
-  const [state, setState] = useState<CsvExportState>({ status: 'idle' });
-  const controllerRef = useRef<AbortController>(null);
+  const { csvExporter } = useRuntime();
+  const [oversizedExport, setOversizedExport] =
+    useState<OversizedExport | null>(null);
+  const { exportFile, dialog } = useFileExport({
+    runningTitle: t('logDetail.csv.exporting'),
+    failureTitle: t('logDetail.csv.failed'),
+  });
 
-  useEffect(() => () => controllerRef.current?.abort(), []);
-
-  const start: CsvExport['start'] = async (range, log) => {
-    controllerRef.current?.abort();
-    controllerRef.current = new AbortController();
-    const { signal } = controllerRef.current;
-    const updateState = (next: CsvExportState): void => {
-      if (!signal.aborted) {
-        setState(next);
-      }
-    };
-    updateState({ status: 'running', progress: 0 });
-    try {
+  const exportRange: CsvExport['exportRange'] = (range, log) => {
+    setOversizedExport(null);
+    return exportFile(async options => {
       const rowCount = log ? await log.countCsvRows(range ?? log.range) : 0;
-      if (rowCount > SPREADSHEET_ROW_LIMIT) {
-        updateState({ status: 'tooLong', range, rowCount });
-        return;
+      if (rowCount <= SPREADSHEET_ROW_LIMIT) {
+        return csvExporter.exportCsv(sessionId, range, options);
       }
-      const file = await csvExporter.exportCsv(sessionId, range, {
-        signal,
-        onProgress: progress => updateState({ status: 'running', progress }),
-      });
-      updateState({ status: 'idle' });
-      if (!signal.aborted) {
-        await exporter.shareFile(file);
+      if (!options.signal?.aborted) {
+        setOversizedExport({ range, rowCount });
       }
-    } catch (error) {
-      updateState({ status: 'idle' });
-      if (!signal.aborted) {
-        toasts.emit({
-          tone: 'danger',
-          title: t('logDetail.csv.failed'),
-          body: t(`logs.error.${getErrorCode(error)}`),
-        });
-      }
-    }
+      return null;
+    });
   };
 
-  const cancel = (): void => {
-    controllerRef.current?.abort();
-    setState({ status: 'idle' });
+  return {
+    exportRange,
+    oversizedExport,
+    dismissOversizedExport: () => setOversizedExport(null),
+    dialog,
   };
-
-  return { state, start, cancel };
 }

@@ -1,8 +1,9 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { FileTaskError } from '../../core/logs/FileTaskError';
+import {
+  getErrorCode,
+  type FileTaskErrorCode,
+} from '../../core/logs/FileTaskError';
 import type { TaskOptions } from '../../types/analysis';
-
-export type TaskErrorCode = FileTaskError['code'];
 
 type Task<Value> = (options: TaskOptions) => Promise<Value>;
 
@@ -25,13 +26,9 @@ export interface LogTaskState<Value> {
   isCurrent: boolean;
   /** Null when no run is pending, and until it reports its progress. */
   progress: number | null;
-  errorCode: TaskErrorCode | null;
+  errorCode: FileTaskErrorCode | null;
   cancel(): void;
   retry(): void;
-}
-
-export function getErrorCode(error: unknown): TaskErrorCode {
-  return error instanceof FileTaskError ? error.code : 'readError';
 }
 
 /**
@@ -48,7 +45,7 @@ export function useLogTask<Value>(
   const [progress, setProgress] = useState<number | null>(null);
   const [end, setEnd] = useState<{
     run: Run<Value>;
-    errorCode: TaskErrorCode | null;
+    errorCode: FileTaskErrorCode | null;
   }>();
   const controllerRef = useRef<AbortController>(null);
   const hasEnded = end?.run === run;
