@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet } from '../../components/ActionSheet';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { IconButton } from '../../components/IconButton';
+import { MenuButton } from '../../components/MenuButton';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useEntitlement } from '../../hooks/useEntitlement';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -17,20 +16,14 @@ export function CalculationMenu({
   const navigation = useAppNavigation();
   const { calculations } = useRuntime();
   const pro = useEntitlement('pro');
-  const [openDialog, setOpenDialog] = useState<'menu' | 'delete' | null>(null);
-  const closeDialog = (): void => setOpenDialog(null);
+  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const closeDialog = (): void => setIsConfirmingDelete(false);
   return (
     <>
-      <IconButton
-        icon="ellipsis-vertical"
+      <MenuButton
         variant="plain"
         accessibilityLabel={t('calculations.actionsLabel', { name })}
-        onPress={() => setOpenDialog('menu')}
-      />
-      <ActionSheet
-        isVisible={openDialog === 'menu'}
         title={name}
-        onDismiss={closeDialog}
         actions={[
           {
             label: t('calculations.edit'),
@@ -54,12 +47,12 @@ export function CalculationMenu({
             label: t('common.delete'),
             icon: 'trash',
             isDestructive: true,
-            onPress: () => setOpenDialog('delete'),
+            onPress: () => setIsConfirmingDelete(true),
           },
         ]}
       />
       <ConfirmDialog
-        isVisible={openDialog === 'delete'}
+        isVisible={isConfirmingDelete}
         title={t('calculations.deleteConfirmation.title', { name })}
         message={t('calculations.deleteConfirmation.message')}
         confirmLabel={t('common.delete')}

@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, type SheetAction } from '../../components/ActionSheet';
-import { IconButton } from '../../components/IconButton';
+import type { SheetAction } from '../../components/ActionSheet';
+import { MenuButton } from '../../components/MenuButton';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import type { Device } from '../../types/device';
@@ -10,7 +10,6 @@ export function DeviceMenuButton({ device }: { device: Device }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const openTab = useOpenTab();
-  const [isOpen, setIsOpen] = useState(false);
   const params = { deviceId: device.id };
   const actions: SheetAction[] = [
     {
@@ -42,18 +41,10 @@ export function DeviceMenuButton({ device }: { device: Device }): ReactElement {
     });
   }
   return (
-    <>
-      <IconButton
-        icon="ellipsis"
-        accessibilityLabel={t('common.moreActions')}
-        onPress={() => setIsOpen(true)}
-      />
-      <ActionSheet
-        isVisible={isOpen}
-        title={device.name}
-        actions={actions}
-        onDismiss={() => setIsOpen(false)}
-      />
-    </>
+    <MenuButton
+      accessibilityLabel={t('common.moreActions')}
+      title={device.name}
+      actions={actions}
+    />
   );
 }

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { ActionSheet } from '../../components/ActionSheet';
-import { IconButton } from '../../components/IconButton';
+import { MenuButton } from '../../components/MenuButton';
 import { WHOLE_PHOTO } from '../../core/plans/geometry';
 import type { PlanDraft } from '../../core/plans/PlanDraft';
 import { RenamePlanDialog } from './RenamePlanDialog';
@@ -20,19 +19,13 @@ export function EditorMenu({
   const { t } = useTranslation();
   const name = useStore(draft.store, state => state.plan.name);
   const { addPoint } = usePointActions(draft);
-  const [openDialog, setOpenDialog] = useState<'menu' | 'rename' | null>(null);
-  const closeDialog = (): void => setOpenDialog(null);
+  const [isRenaming, setIsRenaming] = useState(false);
+  const closeDialog = (): void => setIsRenaming(false);
   return (
     <>
-      <IconButton
-        icon="ellipsis"
+      <MenuButton
         accessibilityLabel={t('common.moreActions')}
-        onPress={() => setOpenDialog('menu')}
-      />
-      <ActionSheet
-        isVisible={openDialog === 'menu'}
         title={name}
-        onDismiss={closeDialog}
         actions={[
           {
             label: t('plans.point.add'),
@@ -42,7 +35,7 @@ export function EditorMenu({
           {
             label: t('plans.rename'),
             icon: 'pen',
-            onPress: () => setOpenDialog('rename'),
+            onPress: () => setIsRenaming(true),
           },
           {
             label: t('plans.editor.replacePhoto'),
@@ -53,7 +46,7 @@ export function EditorMenu({
         ]}
       />
       <RenamePlanDialog
-        isVisible={openDialog === 'rename'}
+        isVisible={isRenaming}
         name={name}
         onRename={newName => draft.renamePlan(newName)}
         onClose={closeDialog}

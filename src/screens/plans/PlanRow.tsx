@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet } from '../../components/ActionSheet';
 import { Badge } from '../../components/Badge';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
-import { IconButton } from '../../components/IconButton';
+import { MenuButton } from '../../components/MenuButton';
 import { Row } from '../../components/Row';
 import { formatDate } from '../../core/format/dates';
 import { getPlanPhoto } from '../../core/plans/planPhotos';
@@ -20,7 +19,7 @@ interface PlanRowProps {
   onDelete(): void;
 }
 
-type DialogName = 'menu' | 'rename' | 'delete';
+type DialogName = 'rename' | 'delete';
 
 export function PlanRow({
   plan,
@@ -48,31 +47,25 @@ export function PlanRow({
         leading={<PlanThumbnail photo={getPlanPhoto(plan)} />}
         onPress={onOpen}
         trailing={
-          <IconButton
-            icon="ellipsis-vertical"
+          <MenuButton
             variant="plain"
             accessibilityLabel={t('plans.actionsLabel', { name })}
-            onPress={() => setOpenDialog('menu')}
+            title={name}
+            actions={[
+              {
+                label: t('plans.rename'),
+                icon: 'pen',
+                onPress: () => setOpenDialog('rename'),
+              },
+              {
+                label: t('common.delete'),
+                icon: 'trash',
+                isDestructive: true,
+                onPress: () => setOpenDialog('delete'),
+              },
+            ]}
           />
         }
-      />
-      <ActionSheet
-        isVisible={openDialog === 'menu'}
-        title={name}
-        onDismiss={closeDialog}
-        actions={[
-          {
-            label: t('plans.rename'),
-            icon: 'pen',
-            onPress: () => setOpenDialog('rename'),
-          },
-          {
-            label: t('common.delete'),
-            icon: 'trash',
-            isDestructive: true,
-            onPress: () => setOpenDialog('delete'),
-          },
-        ]}
       />
       <RenamePlanDialog
         isVisible={openDialog === 'rename'}
