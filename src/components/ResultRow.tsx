@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isAlarmActive } from '../core/alarms/alarmStatus';
+import { formatRuleLimit } from '../core/alarms/alarmText';
 import { createThemedStyles } from '../theme/createThemedStyles';
+import type { AlarmLevel, AlarmRule } from '../types/alarm';
 import type { ForceUnit } from '../types/units';
 import { AppText } from './AppText';
 import { SimBadge } from './Badge';
@@ -20,9 +23,11 @@ interface ResultRowProps extends Pick<
   forceKn: number | null;
   unit: ForceUnit;
   isSimulated: boolean;
-  isInAlarm: boolean;
-  /** Required in alarm, so that color is not the only signal. */
-  alarmLabel?: string;
+  isTared: boolean;
+  alarm: {
+    level: AlarmLevel;
+    rule: Pick<AlarmRule, 'direction' | 'threshold' | 'basis'> | null;
+  };
 }
 
 /** A calculation's result, local or remote. */
@@ -31,12 +36,13 @@ export function ResultRow({
   forceKn,
   unit,
   isSimulated,
-  isInAlarm,
-  alarmLabel,
+  isTared,
+  alarm: { level, rule },
   ...rowProps
 }: ResultRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const isInAlarm = isAlarmActive(level);
   const alarmColor = isInAlarm ? 'onFill' : undefined;
   return (
     <Row
@@ -68,10 +74,13 @@ export function ResultRow({
           color={alarmColor}
         />
       )}
-      {alarmLabel !== undefined && (
+      {rule && (
         <IconLabel
           icon={isInAlarm ? 'triangle-exclamation' : 'bell'}
-          label={alarmLabel}
+          label={t(
+            isInAlarm ? 'calculations.inAlarm' : 'calculations.alarmSet',
+            { limit: formatRuleLimit(rule, unit, isTared) },
+          )}
           color={alarmColor}
         />
       )}

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
+import { isAlarmActive } from '../core/alarms/alarmStatus';
 import { useIsKeyboardVisible } from '../hooks/useKeyboard';
 import { useRuntime } from '../hooks/useRuntime';
 import { createThemedStyles } from '../theme/createThemedStyles';
@@ -28,10 +29,8 @@ export function TabBar({
   const { t } = useTranslation();
   const styles = useStyles();
   // An acknowledged alarm has no banner, though its force can still be past the limit.
-  const isAlarmActive = useStore(useRuntime().alarms.store, ({ ruleStates }) =>
-    Object.values(ruleStates).some(
-      ruleState => ruleState === 'triggered' || ruleState === 'acknowledged',
-    ),
+  const hasActiveAlarm = useStore(useRuntime().alarms.store, ({ ruleStates }) =>
+    Object.values(ruleStates).some(isAlarmActive),
   );
   if (useIsKeyboardVisible()) {
     return null;
@@ -42,7 +41,7 @@ export function TabBar({
         const name = route.name as keyof TabParamList;
         const label = t(`common.tabs.${name}`);
         const isSelected = index === state.index;
-        const hasBadge = name === 'Alarms' && isAlarmActive;
+        const hasBadge = name === 'Alarms' && hasActiveAlarm;
         return (
           <Touchable
             key={route.key}

@@ -1,3 +1,4 @@
+import { isAlarmActive } from '../../core/alarms/alarmStatus';
 import { formatDuration } from '../../core/format/durations';
 import { formatForce, formatForceWithUnit } from '../../core/units/force';
 import { translate } from '../../i18n';
@@ -40,11 +41,7 @@ export function isLost({ device }: DeviceSnapshot): boolean {
 }
 
 export function isInAlarm({ alarm, value }: DeviceSnapshot): boolean {
-  return (
-    alarm.level === 'triggered' ||
-    alarm.level === 'acknowledged' ||
-    value?.isOverloaded === true
-  );
+  return isAlarmActive(alarm.level) || value?.isOverloaded === true;
 }
 
 export function getConnectionStatus(snapshot: DeviceSnapshot): Status {

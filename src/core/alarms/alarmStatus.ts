@@ -1,5 +1,5 @@
 import type { AlarmStoreState } from '../../store/alarmStore';
-import type { AlarmLevel, AlarmRule } from '../../types/alarm';
+import type { AlarmLevel, AlarmRule, AlarmState } from '../../types/alarm';
 
 export interface TargetForce {
   grossKn: number;
@@ -27,6 +27,13 @@ const LEVEL_PRIORITIES: Record<AlarmLevel, number> = {
 };
 
 const NO_ALARM: AlarmStatus = { level: 'none', rule: null, fraction: null };
+
+/** True from a trigger until the rule rearms, whether or not it is acknowledged. */
+export function isAlarmActive(
+  state: AlarmLevel | AlarmState | undefined,
+): boolean {
+  return state === 'triggered' || state === 'acknowledged';
+}
 
 export function listEnabledRules(
   rules: readonly AlarmRule[],

@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { ResultRow } from '../../components/ResultRow';
 import { getAlarmStatus } from '../../core/alarms/alarmStatus';
-import { formatRuleLimit } from '../../core/alarms/alarmText';
 import { useCalculationValue } from '../../hooks/useCalculations';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { Calculation } from '../../types/calculation';
@@ -22,28 +21,18 @@ export function LiveResultRow({
 }: LiveResultRowProps): ReactElement {
   const { t } = useTranslation();
   const value = useCalculationValue(calculation.id);
-  const { level, rule } = useStore(
+  const alarm = useStore(
     useRuntime().alarms.store,
     useShallow(state => getAlarmStatus(state, calculation.id)),
   );
-  const isInAlarm = level === 'triggered' || level === 'acknowledged';
-  const limit =
-    rule &&
-    formatRuleLimit(rule, calculation.unit, value?.netKn !== value?.grossKn);
   return (
     <ResultRow
       {...rowProps}
       forceKn={value?.netKn ?? null}
       unit={calculation.unit}
       isSimulated={value?.isSimulated ?? false}
-      isInAlarm={isInAlarm}
-      alarmLabel={
-        limit === null
-          ? undefined
-          : t(isInAlarm ? 'calculations.inAlarm' : 'calculations.alarmSet', {
-              limit,
-            })
-      }
+      isTared={value?.netKn !== value?.grossKn}
+      alarm={alarm}
       accessibilityLabel={t('calculations.openLabel', {
         name: calculation.name,
       })}

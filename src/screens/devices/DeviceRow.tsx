@@ -5,7 +5,7 @@ import { SimBadge } from '../../components/Badge';
 import { ForceValue } from '../../components/ForceValue';
 import { Row, type RowProps } from '../../components/Row';
 import { SlotBadge } from '../../components/SlotBadge';
-import { getAlarmStatus } from '../../core/alarms/alarmStatus';
+import { getAlarmStatus, isAlarmActive } from '../../core/alarms/alarmStatus';
 import { useContentSize } from '../../hooks/useContentSize';
 import { useLiveValue } from '../../hooks/useLiveValue';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -28,10 +28,9 @@ export function DeviceRow({
   ...rowProps
 }: DeviceRowProps): ReactElement {
   const { t } = useTranslation();
-  const isInAlarm = useStore(useRuntime().alarms.store, state => {
-    const { level } = getAlarmStatus(state, device.id);
-    return level === 'triggered' || level === 'acknowledged';
-  });
+  const isInAlarm = useStore(useRuntime().alarms.store, state =>
+    isAlarmActive(getAlarmStatus(state, device.id).level),
+  );
   const isLost = device.state === 'lost' || device.state === 'disconnected';
   const isNarrow = useContentSize().width < MIN_WIDTH_FOR_FORCE_BESIDE_NAME;
   const force = <LiveForce deviceId={device.id} isInAlarm={isInAlarm} />;

@@ -5,7 +5,6 @@ import { EmptyView } from '../../components/EmptyView';
 import { ResultRow } from '../../components/ResultRow';
 import { DeviceTile } from '../../components/tile/DeviceTile';
 import { TileGrid } from '../../components/tile/TileGrid';
-import { formatRuleLimit } from '../../core/alarms/alarmText';
 import { formatForceWithUnit } from '../../core/units/force';
 import { useLiveStore } from '../../hooks/useLiveValue';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -51,10 +50,6 @@ export function RemoteValues(): ReactElement | null {
 function RemoteResultRow(calculation: RemoteCalculation): ReactElement {
   const { t } = useTranslation();
   const { alarm, peakKn, unit } = calculation;
-  const isInAlarm =
-    alarm.level === 'triggered' || alarm.level === 'acknowledged';
-  const limit =
-    alarm.rule && formatRuleLimit(alarm.rule, unit, calculation.isTared);
   const peakKey = calculation.isPeakLowerBound ? 'peakAtLeast' : 'peak';
   return (
     <ResultRow
@@ -69,14 +64,8 @@ function RemoteResultRow(calculation: RemoteCalculation): ReactElement {
       forceKn={calculation.netKn}
       unit={unit}
       isSimulated={calculation.isSimulated}
-      isInAlarm={isInAlarm}
-      alarmLabel={
-        limit === null
-          ? undefined
-          : t(isInAlarm ? 'calculations.inAlarm' : 'calculations.alarmSet', {
-              limit,
-            })
-      }
+      isTared={calculation.isTared}
+      alarm={alarm}
     />
   );
 }
