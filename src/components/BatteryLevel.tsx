@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ColorRole } from '../theme/colors';
+import { LOW_BATTERY_PCT } from '../types/device';
 import type { IconName } from './Icon';
 import { IconLabel } from './IconLabel';
 
-const LOW_BATTERY_PCT = 10;
 const ICONS: readonly IconName[] = [
   'battery-empty',
   'battery-quarter',

@@ -44,7 +44,11 @@ export function StackNavigator(): ReactElement {
         <Stack.Screen name="AlarmRule" component={AlarmRuleScreen} />
         <Stack.Screen name="AlarmHistory" component={AlarmHistoryScreen} />
         <Stack.Screen name="Readiness" component={ReadinessScreen} />
-        <Stack.Screen name="LogDetail" component={LogDetailScreen} />
+        <Stack.Screen
+          name="LogDetail"
+          component={LogDetailScreen}
+          options={EDGE_SWIPE_ONLY}
+        />
         <Stack.Screen
           name="PlanEditor"
           component={PlanEditorScreen}

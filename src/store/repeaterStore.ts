@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { RepeaterPreferences } from '../types/repeater';
 
-type RepeaterMode = 'off' | 'sender' | 'receiver';
+export type RepeaterMode = 'off' | 'sender' | 'receiver';
 
 export interface RepeaterStoreState {
   /** Always `off` at launch. In the other modes the app must keep running in the background. */

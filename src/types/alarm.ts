@@ -5,6 +5,13 @@ import type { RecordDefinition } from './RecordDefinition';
 export const ALARM_SOUNDS = ['siren', 'horn', 'beep', 'bell'] as const;
 export const RULE_SOUNDS = [...ALARM_SOUNDS, 'none'] as const;
 export const ALARM_DIRECTIONS = ['above', 'below'] as const;
+export const ALARM_STATES = ['idle', 'triggered', 'acknowledged'] as const;
+export const ALARM_LEVELS = [
+  'none',
+  'armed',
+  'triggered',
+  'acknowledged',
+] as const;
 export const FORCE_BASES = ['gross', 'net'] as const;
 
 export const ruleSettingsSchema = z.object({
@@ -35,10 +42,10 @@ export type RuleSettings = z.infer<typeof ruleSettingsSchema>;
 export type AlarmRule = z.infer<typeof alarmRuleSchema>;
 
 /** `triggered` and `acknowledged` both last until the rule rearms. */
-export type AlarmState = 'idle' | 'triggered' | 'acknowledged';
+export type AlarmState = (typeof ALARM_STATES)[number];
 
 /** A target's state as a whole. `none`: it has no enabled rule. */
-export type AlarmLevel = 'none' | 'armed' | 'triggered' | 'acknowledged';
+export type AlarmLevel = (typeof ALARM_LEVELS)[number];
 
 export type FaultKind =
   | 'signalLost'

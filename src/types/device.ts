@@ -4,6 +4,8 @@ import type { ForceUnit } from './units';
 
 export const SLOTS = [1, 2, 3, 4] as const;
 export const MAX_NAME_LENGTH = 40;
+/** At or below this level, a battery is drawn in amber and raises a fault alert. */
+export const LOW_BATTERY_PCT = 10;
 
 export const slotSchema = z.literal(SLOTS);
 export const transportSchema = z.enum(['ble', 'wifi', 'sim']);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ALARM_DIRECTIONS } from './alarm';
 import { slotSchema, transportSchema } from './device';
 import type { RecordDefinition } from './RecordDefinition';
 
@@ -10,7 +11,7 @@ export const MAX_DESCRIPTION_LENGTH = 2000;
 export const MAX_NOTE_LENGTH = 200;
 
 const thresholdSchema = z.object({
-  direction: z.enum(['above', 'below']),
+  direction: z.enum(ALARM_DIRECTIONS),
   /** A rule on gross force is stored as its threshold minus the tare. */
   thresholdKn: z.number(),
 });

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { ALARM_DIRECTIONS, FORCE_BASES, RULE_SOUNDS } from './alarm';
+import {
+  ALARM_DIRECTIONS,
+  ALARM_LEVELS,
+  ALARM_STATES,
+  FORCE_BASES,
+  RULE_SOUNDS,
+} from './alarm';
 import { SLOTS, slotSchema } from './device';
 import { FORCE_UNITS } from './units';
 
@@ -13,10 +19,13 @@ export const MAX_TRIGGERS_PER_TARGET = 8;
 export const MAX_REMOTE_NAME_LENGTH = 60;
 const MAX_ID_LENGTH = 300;
 /** Far beyond any cell, and small enough to be formatted without an exponent. */
-const MAX_FORCE_KN = 1e9;
+const MAX_REMOTE_FORCE_KN = 1e9;
 
 const idSchema = z.string().min(1).max(MAX_ID_LENGTH);
-const forceSchema = z.number().min(-MAX_FORCE_KN).max(MAX_FORCE_KN);
+const forceSchema = z
+  .number()
+  .min(-MAX_REMOTE_FORCE_KN)
+  .max(MAX_REMOTE_FORCE_KN);
 const batterySchema = z.number().min(0).max(100);
 
 const limitSchema = z.object({
@@ -34,7 +43,7 @@ const triggerSchema = limitSchema.extend({
   /** The most extreme force so far, gross or net according to `basis`. */
   force: forceSchema,
   /** `idle` once the rule has rearmed. */
-  state: z.enum(['idle', 'triggered', 'acknowledged']),
+  state: z.enum(ALARM_STATES),
   sound: z.enum(RULE_SOUNDS).catch('siren'),
   vibrate: z.boolean(),
   repeat: z.boolean(),
@@ -49,7 +58,7 @@ const targetSchema = z.object({
   isPeakLowerBound: z.boolean().default(false),
   isTared: z.boolean().default(false),
   simulated: z.boolean().default(false),
-  alarm: z.enum(['none', 'armed', 'triggered', 'acknowledged']).default('none'),
+  alarm: z.enum(ALARM_LEVELS).default('none'),
   /** The rule in alarm, or else the one nearest to its limit. */
   limit: limitSchema.nullable().default(null),
   limitFraction: z.number().nullable().default(null),

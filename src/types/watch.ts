@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ALARM_DIRECTIONS, ALARM_STATES } from './alarm';
 import { slotSchema } from './device';
 import { FORCE_UNITS } from './units';
 
@@ -21,12 +22,12 @@ const unitSchema = z.enum(FORCE_UNITS);
 
 export const watchRuleSchema = z.object({
   id: idSchema,
-  direction: z.enum(['above', 'below']),
+  direction: z.enum(ALARM_DIRECTIONS),
   /** In the snapshot's unit. */
   threshold: z.number(),
   isAfterTare: z.boolean(),
   enabled: z.boolean(),
-  state: z.enum(['idle', 'triggered', 'acknowledged']),
+  state: z.enum(ALARM_STATES),
 });
 
 export const watchDeviceSchema = z.object({

@@ -6,7 +6,7 @@ import {
 } from '../../store/faultAlertStore';
 import { FAULT_ALERTS_RECORD, type FaultKind } from '../../types/alarm';
 import type { Calculation } from '../../types/calculation';
-import type { Device } from '../../types/device';
+import { LOW_BATTERY_PCT, type Device } from '../../types/device';
 import { LOST_AFTER_MS, STALE_AFTER_MS } from '../devices/freshness';
 import type { BleLink } from '../links/BleLink';
 import type { RecordStorage } from '../storage/RecordStorage';
@@ -15,7 +15,6 @@ import type { AlarmManager } from './AlarmManager';
 import type { AlertCenter } from './AlertCenter';
 import { describeTarget, type TargetSources } from './describeTarget';
 
-const LOW_BATTERY_PCT = 10;
 /** A battery reading sags under load and recovers, which must not alert again. */
 const RECOVERED_BATTERY_PCT = 15;
 /** A result is unavailable once an input is stale, so its alert coincides with that input's loss. */

@@ -8,7 +8,7 @@ import { formatByteCount } from '../format/numbers';
 import { listEnabledRules } from './alarmStatus';
 
 /** Well above the levels at which a log stops and a battery alerts, so that a job does not start near them. */
-const MIN_FREE_BYTE_COUNT = 500_000_000;
+const RECOMMENDED_FREE_BYTE_COUNT = 500_000_000;
 const MIN_BATTERY_PCT = 20;
 
 export type ReadinessFix =
@@ -117,7 +117,7 @@ function checkBatteryOptimization(system: SystemStatus): ReadinessCheck {
 }
 
 function checkStorage({ freeByteCount }: SystemStatus): ReadinessCheck {
-  const isEnough = (freeByteCount ?? 0) >= MIN_FREE_BYTE_COUNT;
+  const isEnough = (freeByteCount ?? 0) >= RECOMMENDED_FREE_BYTE_COUNT;
   return {
     title: translate('alarms.readiness.storage.title'),
     detail:

@@ -1,4 +1,5 @@
 import type { LogSession } from '../../types/log';
+import { getSignedPeakKn } from '../units/force';
 import type { LogReader } from './LogReader';
 
 const SPARKLINE_COLUMN_COUNT = 24;
@@ -24,7 +25,7 @@ export async function computeSessionOverview(
       csv.fileByteLength + log.getSummaryByteLength(),
     ),
     sparkline: (peakSeries?.points ?? []).map(({ minKn, maxKn }) =>
-      -minKn > maxKn ? minKn : maxKn,
+      getSignedPeakKn(minKn, maxKn),
     ),
   };
 }

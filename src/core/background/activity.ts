@@ -1,9 +1,7 @@
 import { translate } from '../../i18n';
 import type { ServiceStatus } from '../../services/BackgroundExecution';
-import type { RepeaterStoreState } from '../../store/repeaterStore';
+import type { RepeaterMode } from '../../store/repeaterStore';
 import type { Device } from '../../types/device';
-
-type RepeaterMode = RepeaterStoreState['mode'];
 
 /** What the app is doing that must continue in the background. */
 interface Activity {

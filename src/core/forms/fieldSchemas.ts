@@ -96,11 +96,16 @@ export function allowBlank<Value>(
     .pipe(schema.nullable());
 }
 
-/** A single line of text, possibly empty. Runs of white space, pasted line breaks included, become one space. */
+/** Runs of white space, pasted line breaks included, become one space. */
+export function normalizeLine(text: string): string {
+  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+}
+
+/** A single line of text, possibly empty. */
 export function createLineSchema(maxLength: number): ZodType<string, string> {
   return z
     .string()
-    .transform(text => text.replace(/[\s\p{Cc}]+/gu, ' ').trim())
+    .transform(normalizeLine)
     .refine(
       text => text.length <= maxLength,
       translate('forms.text.tooLong', { maxLength }),

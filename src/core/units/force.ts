@@ -37,3 +37,8 @@ export function formatForce(forceKn: number | null, unit: ForceUnit): string {
 export function formatForceWithUnit(forceKn: number, unit: ForceUnit): string {
   return `${formatForce(forceKn, unit)} ${unit}`;
 }
+
+/** The end of the range that has the larger magnitude, with its sign. */
+export function getSignedPeakKn(minKn: number, maxKn: number): number {
+  return -minKn > maxKn ? minKn : maxKn;
+}

@@ -5,8 +5,8 @@ import { ForceValue } from '../../components/ForceValue';
 import { IconLabel } from '../../components/IconLabel';
 import { MetricRow } from '../../components/MetricRow';
 import { isPastThreshold } from '../../core/alarms/ruleSettings';
-import { useLiveStore, useLiveValue } from '../../hooks/useLiveValue';
-import { useRuntime } from '../../hooks/useRuntime';
+import { useCalculationValue } from '../../hooks/useCalculations';
+import { useLiveValue } from '../../hooks/useLiveValue';
 import type { RuleSettings } from '../../types/alarm';
 import type { AlarmTarget } from './useAlarmTargets';
 
@@ -56,10 +56,7 @@ function useLiveForceKn(
   basis: RuleSettings['basis'],
 ): number | null {
   const deviceValue = useLiveValue(targetId);
-  const result = useLiveStore(
-    useRuntime().calculations.store,
-    state => state.values[targetId],
-  );
+  const result = useCalculationValue(targetId);
   if (result) {
     return basis === 'gross' ? result.grossKn : result.netKn;
   }

@@ -1,4 +1,5 @@
 import { useStore } from 'zustand';
+import { useCalculations } from '../../hooks/useCalculations';
 import { useDevices } from '../../hooks/useDevices';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSetting } from '../../hooks/useSetting';
@@ -28,10 +29,7 @@ export function useAlarmTargets(): AlarmTarget[] {
     runtime.devices.store,
     state => state.knownDevices,
   );
-  const calculations = useStore(
-    runtime.calculations.store,
-    state => state.calculations,
-  );
+  const calculations = useCalculations();
   const describeDevice = (device: Device | KnownDevice): AlarmTarget => ({
     id: device.id,
     name: device.name,

@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { ForceValue } from '../../components/ForceValue';
 import { SlotBadge } from '../../components/SlotBadge';
 import { formatTime } from '../../core/format/dates';
+import { getSignedPeakKn } from '../../core/units/force';
 import { useContentSize } from '../../hooks/useContentSize';
 import { useSetting } from '../../hooks/useSetting';
 import type { DeviceStatistics } from '../../types/analysis';
@@ -23,8 +24,7 @@ function getPeakKn(statistics: DeviceStatistics | undefined): number | null {
   if (!statistics || statistics.minKn === null || statistics.maxKn === null) {
     return null;
   }
-  const { minKn, maxKn } = statistics;
-  return -minKn > maxKn ? minKn : maxKn;
+  return getSignedPeakKn(statistics.minKn, statistics.maxKn);
 }
 
 /** Each device's force at the cursor, or without a cursor its peak in the selected range. */

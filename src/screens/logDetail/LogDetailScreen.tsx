@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { EmptyView } from '../../components/EmptyView';
@@ -21,12 +21,6 @@ export function LogDetailScreen({
   const session = useLogSession(route.params.sessionId);
   const isLoading = useStore(useRuntime().logs.store, state => state.isLoading);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
-
-  // A drag on this screen pans the chart, so only the edge swipes back.
-  useLayoutEffect(
-    () => navigation.setOptions({ fullScreenGestureEnabled: false }),
-    [navigation],
-  );
 
   if (!session) {
     return (

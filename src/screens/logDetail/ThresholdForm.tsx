@@ -11,6 +11,7 @@ import {
   formatForceInput,
 } from '../../core/forms/fieldSchemas';
 import { useSetting } from '../../hooks/useSetting';
+import { ALARM_DIRECTIONS } from '../../types/alarm';
 import type { LogThreshold } from '../../types/log';
 
 interface ThresholdFormProps {
@@ -18,8 +19,6 @@ interface ThresholdFormProps {
   onSubmit(threshold: LogThreshold): void;
   onCancel(): void;
 }
-
-const DIRECTIONS = ['above', 'below'] as const;
 
 export function ThresholdForm({
   threshold,
@@ -45,7 +44,7 @@ export function ThresholdForm({
     <>
       <PillSelector<LogThreshold['direction']>
         accessibilityLabel={t('logDetail.threshold.direction')}
-        options={DIRECTIONS.map(value => ({
+        options={ALARM_DIRECTIONS.map(value => ({
           value,
           label: t(`logDetail.threshold.${value}`),
         }))}

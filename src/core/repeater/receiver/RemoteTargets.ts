@@ -14,6 +14,7 @@ import {
 } from '../../../types/repeaterProtocol';
 import { ForceTrace } from '../../devices/ForceTrace';
 import { getFreshness, LOST_AFTER_MS } from '../../devices/freshness';
+import { normalizeLine } from '../../forms/fieldSchemas';
 
 interface DeviceEntry {
   message: DeviceMessage;
@@ -122,8 +123,7 @@ export class RemoteTargets {
 
 /** One line of bounded length. A target without a name is shown by its id. */
 export function getRemoteName({ name }: TargetReport, id: string): string {
-  const line = name.replace(/[\s\p{Cc}]+/gu, ' ').trim();
-  return (line || id).slice(0, MAX_REMOTE_NAME_LENGTH);
+  return (normalizeLine(name) || id).slice(0, MAX_REMOTE_NAME_LENGTH);
 }
 
 function describeDevice(entry: DeviceEntry, nowMs: number): RemoteDevice {
