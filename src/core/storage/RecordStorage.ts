@@ -22,6 +22,7 @@ export class RecordStorage {
 
   /** Key prefixes of collections that could not be listed. Their existing members are protected too. */
   private readonly unlistedPrefixes = new Set<string>();
+  /** The members of such collections that this process created. */
   private readonly writtenKeys = new Set<string>();
 
   constructor(private readonly storage: KeyValueStorage) {}
@@ -113,7 +114,9 @@ export class RecordStorage {
     try {
       if (!this.isProtected(key)) {
         modify();
-        this.writtenKeys.add(key);
+        if (this.isUnlisted(key)) {
+          this.writtenKeys.add(key);
+        }
         return true;
       }
     } catch {
@@ -123,13 +126,14 @@ export class RecordStorage {
     return false;
   }
 
+  private isUnlisted(key: string): boolean {
+    return [...this.unlistedPrefixes].some(prefix => key.startsWith(prefix));
+  }
+
   private isProtected(key: string): boolean {
-    const isUnlisted = [...this.unlistedPrefixes].some(prefix =>
-      key.startsWith(prefix),
-    );
     return (
       this.protectedKeys.has(key) ||
-      (isUnlisted &&
+      (this.isUnlisted(key) &&
         !this.writtenKeys.has(key) &&
         this.storage.getString(key) !== undefined)
     );
