@@ -1,4 +1,5 @@
 export const proofTests = {
+  openTest: 'Open test',
   title: 'Proof tests',
   testTitle: 'Proof test',
   logName: 'Proof test: {{item}}',

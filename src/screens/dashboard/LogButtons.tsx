@@ -5,10 +5,12 @@ import { useStore } from 'zustand';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { PillButton } from '../../components/PillButton';
 import { useIsShortScreen } from '../../hooks/useContentSize';
+import { useIsProofTest } from '../../hooks/useIsProofTest';
 import { useRecordingActions } from '../../hooks/useRecordingActions';
 import { useRuntime } from '../../hooks/useRuntime';
 import { SPACING } from '../../theme/metrics';
 import type { Device } from '../../types/device';
+import { OpenTestButton } from '../proofTests/OpenTestButton';
 import { AddNoteButton } from './AddNoteButton';
 import { DeviceMenuButton } from './DeviceMenuButton';
 
@@ -21,6 +23,7 @@ export function LogButtons({ device }: { device: Device }): ReactElement {
     recorder.store,
     state => state.sessionIdByDeviceId[device.id],
   );
+  const isProofTest = useIsProofTest(sessionId);
   const [isConfirming, setIsConfirming] = useState(false);
 
   const stopLog = (): void => {
@@ -41,17 +44,21 @@ export function LogButtons({ device }: { device: Device }): ReactElement {
 
   return (
     <View style={styles.row}>
-      <PillButton
-        // Start and Stop are separate controls, so that a double tap cannot press both.
-        key={sessionId ? 'stop' : 'start'}
-        label={t(sessionId ? 'dashboard.stopLog' : 'dashboard.startLog')}
-        icon={sessionId ? 'stop' : 'circle'}
-        variant={sessionId ? 'danger' : 'primary'}
-        size={size}
-        isLoading={isBusy}
-        onPress={toggleLog}
-        style={styles.mainButton}
-      />
+      {sessionId !== undefined && isProofTest ? (
+        <OpenTestButton testId={sessionId} size={size} />
+      ) : (
+        <PillButton
+          // Start and Stop are separate controls, so that a double tap cannot press both.
+          key={sessionId ? 'stop' : 'start'}
+          label={t(sessionId ? 'dashboard.stopLog' : 'dashboard.startLog')}
+          icon={sessionId ? 'stop' : 'circle'}
+          variant={sessionId ? 'danger' : 'primary'}
+          size={size}
+          isLoading={isBusy}
+          onPress={toggleLog}
+          style={styles.mainButton}
+        />
+      )}
       <AddNoteButton sessionId={sessionId} />
       <DeviceMenuButton device={device} />
       <ConfirmDialog

@@ -2,9 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PillButton } from '../../components/PillButton';
+import { useIsProofTest } from '../../hooks/useIsProofTest';
 import { useRuntime } from '../../hooks/useRuntime';
 import { SPACING } from '../../theme/metrics';
 import type { LogSession } from '../../types/log';
+import { OpenTestButton } from '../proofTests/OpenTestButton';
 import { formatDeviceNames } from './logTexts';
 import { NoteDialog } from './NoteDialog';
 
@@ -19,6 +21,7 @@ export function RecordingControls({
   const { t } = useTranslation();
   const { recorder } = useRuntime();
   const [isAddingNote, setIsAddingNote] = useState(false);
+  const isProofTest = useIsProofTest(session.id);
   const names = formatDeviceNames(session);
 
   return (
@@ -32,15 +35,19 @@ export function RecordingControls({
         onPress={() => setIsAddingNote(true)}
         style={styles.button}
       />
-      <PillButton
-        label={t('logList.recording.stop')}
-        accessibilityLabel={t('logList.recording.stopFor', { names })}
-        icon="stop"
-        variant="dangerOutline"
-        size="small"
-        onPress={() => void recorder.stop(session.id)}
-        style={styles.button}
-      />
+      {isProofTest ? (
+        <OpenTestButton testId={session.id} size="small" />
+      ) : (
+        <PillButton
+          label={t('logList.recording.stop')}
+          accessibilityLabel={t('logList.recording.stopFor', { names })}
+          icon="stop"
+          variant="dangerOutline"
+          size="small"
+          onPress={() => void recorder.stop(session.id)}
+          style={styles.button}
+        />
+      )}
       <NoteDialog
         isVisible={isAddingNote}
         sessionId={session.id}

@@ -7,6 +7,7 @@ import { Measurement } from '../../components/Measurement';
 import { Touchable } from '../../components/Touchable';
 import { formatStopwatch } from '../../core/format/durations';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useIsProofTest } from '../../hooks/useIsProofTest';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { useRuntime } from '../../hooks/useRuntime';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -33,6 +34,7 @@ function Strip({ sessionIds }: StripProps): ReactElement {
   const [sessionId] = sessionIds;
   const session = useLogSession(sessionId);
   const progress = useLogProgress(sessionId);
+  const isProofTest = useIsProofTest(sessionId);
   const deviceCount = useStore(
     useRuntime().recorder.store,
     state => Object.keys(state.sessionIdByDeviceId).length,
@@ -43,15 +45,20 @@ function Strip({ sessionIds }: StripProps): ReactElement {
         ? formatDeviceNames(session)
         : t('logList.recording.deviceCount', { count: deviceCount }),
   });
+  const openRecording = (): void => {
+    if (sessionIds.length > 1) {
+      openTab('Logs');
+    } else if (isProofTest) {
+      navigation.navigate('ProofTest', { testId: sessionId }, { pop: true });
+    } else {
+      navigation.navigate('LogDetail', { sessionId });
+    }
+  };
   return (
     <Touchable
       accessibilityLabel={title}
       accessibilityHint={t('logList.recording.open')}
-      onPress={() =>
-        sessionIds.length === 1
-          ? navigation.navigate('LogDetail', { sessionId })
-          : openTab('Logs')
-      }
+      onPress={openRecording}
       style={styles.strip}
     >
       <Icon name="circle" size={10} color="danger" />
