@@ -4,8 +4,8 @@ import type { Device, LiveValue } from '../../types/device';
 import type { ForceUnit } from '../../types/units';
 import type { WatchDevice, WatchRule, WatchSnapshot } from '../../types/watch';
 import type { AlarmManager } from '../alarms/AlarmManager';
-import { formatAlertMessage } from '../alarms/alarmText';
 import type { AlertCenter } from '../alarms/AlertCenter';
+import { formatBannerText } from '../alarms/alertSummaryText';
 import type { EntitlementManager } from '../billing/EntitlementManager';
 import type { DeviceManager } from '../devices/DeviceManager';
 import type { LogRecorder } from '../logs/LogRecorder';
@@ -59,7 +59,7 @@ export function createSnapshot(dependencies: WatchDependencies): WatchSnapshot {
     ),
     alerts: visibleAlerts.map(alert => ({
       id: getAlertId(alert),
-      ...formatAlertMessage(alert.message, unit),
+      ...formatBannerText(alert, unit),
     })),
   };
 }
