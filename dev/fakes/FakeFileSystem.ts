@@ -93,11 +93,6 @@ export class FakeFileSystem implements FileSystem {
     this.setContent(destinationPath, this.getContent(sourcePath));
   }
 
-  async moveFile(sourcePath: string, destinationPath: string): Promise<void> {
-    await this.copyFile(sourcePath, destinationPath);
-    await this.deletePath(sourcePath);
-  }
-
   async deletePath(path: string): Promise<void> {
     for (const collection of [this.files, this.directories]) {
       for (const otherPath of [...collection.keys()]) {

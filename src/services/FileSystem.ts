@@ -33,8 +33,6 @@ export interface FileSystem {
   ): Promise<BinaryString>;
   /** A native copy. `destinationPath` must not exist. */
   copyFile(sourcePath: string, destinationPath: string): Promise<void>;
-  /** `destinationPath` must not exist. */
-  moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Deletes a file or a directory tree; succeeds when `path` does not exist. */
   deletePath(path: string): Promise<void>;
   getFreeByteCount(): Promise<number>;

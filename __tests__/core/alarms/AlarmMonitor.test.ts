@@ -194,11 +194,12 @@ test('simultaneous alarms each get their sound and banner', () => {
 });
 
 test('an acknowledged rule keeps its alarm state until it rearms', () => {
-  const { alarms, sendForce, getRuleState, events } = createAlarmHarness();
+  const { alarms, alerts, sendForce, getRuleState, events } =
+    createAlarmHarness();
   const { id } = alarms.addRule('north', { threshold: 3 });
   sendForce('north', 4);
 
-  alarms.acknowledgeTarget('north');
+  alerts.acknowledgeAll();
   sendForce('north', 4);
   expect(getRuleState(id)).toBe('acknowledged');
   sendForce('north', 2);

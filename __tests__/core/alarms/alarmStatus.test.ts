@@ -45,11 +45,11 @@ test('the armed rule nearest to its limit governs', () => {
 });
 
 test('a triggered rule governs over an acknowledged one, also without a force', () => {
-  const { alarms, sendForce } = createAlarmHarness();
+  const { alarms, alerts, sendForce } = createAlarmHarness();
   alarms.addRule('north', { threshold: 3 });
   const rule = alarms.addRule('north', { threshold: 5 });
   sendForce('north', 4);
-  alarms.acknowledgeTarget('north');
+  alerts.acknowledgeAll();
   sendForce('north', 6);
 
   expect(getAlarmStatus(alarms.store.getState(), 'north')).toEqual({

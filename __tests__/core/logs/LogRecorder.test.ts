@@ -247,7 +247,7 @@ describe('events', () => {
     const { app, cell, alarms, stopAndReadEvents } = await startManualLog();
     alarms.addRule(cell.id, { threshold: 3 });
     sendForces(app, cell, [1, 4, 4]);
-    alarms.acknowledgeTarget(cell.id);
+    app.runtime.alerts.acknowledgeAll();
     expect(await stopAndReadEvents()).toMatchObject([
       {
         type: 'alarm',

@@ -77,7 +77,7 @@ test("the tile follows the sender's alarm state", () => {
   expect(getLevel()).toBe('armed');
   sendForce(cell, 4);
   expect(getLevel()).toBe('triggered');
-  sender.runtime.alarms.acknowledgeTarget(cell.id);
+  sender.runtime.alerts.acknowledgeAll();
   expect(getLevel()).toBe('acknowledged');
 });
 

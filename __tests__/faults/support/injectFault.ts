@@ -7,7 +7,6 @@ const METHOD_NAMES = {
     'appendBytes',
     'readBytes',
     'copyFile',
-    'moveFile',
     'deletePath',
     'getFreeByteCount',
   ],

@@ -49,8 +49,6 @@ export const phoneFileSystem: FileSystem = {
 
   copyFile: (sourcePath, destinationPath) =>
     fs.copyFile(sourcePath, destinationPath),
-  moveFile: (sourcePath, destinationPath) =>
-    fs.moveFile(sourcePath, destinationPath),
 
   async deletePath(path) {
     if (await fs.exists(path)) {

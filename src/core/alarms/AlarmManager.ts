@@ -124,11 +124,6 @@ export class AlarmManager {
     }
   }
 
-  /** Acknowledges the alarms and faults of a target. */
-  acknowledgeTarget(targetId: string): void {
-    this.dependencies.alerts.acknowledgeTarget(targetId);
-  }
-
   private saveRule(rule: AlarmRule, rules: readonly AlarmRule[]): void {
     this.dependencies.records.write(ALARM_RULE_RECORD, rule, rule.id);
     this.store.setState({ rules });

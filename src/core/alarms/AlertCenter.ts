@@ -140,12 +140,6 @@ export class AlertCenter {
     this.acknowledgements.emit({ key, targetId: episode?.request.targetId });
   }
 
-  acknowledgeTarget(targetId: string): void {
-    [...this.episodes.values()]
-      .filter(({ request }) => request.targetId === targetId)
-      .forEach(({ request }) => this.acknowledge(request.key));
-  }
-
   acknowledgeAll(): void {
     this.store.getState().alerts.forEach(({ key }) => this.acknowledge(key));
   }
