@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
+import { CenteredView } from './CenteredView';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { PillButton } from './PillButton';
@@ -24,7 +25,7 @@ export function EmptyView({
   children,
 }: EmptyViewProps): ReactElement {
   return (
-    <View style={styles.container}>
+    <CenteredView>
       <IconCircle icon={icon} size={88} />
       <View style={styles.texts}>
         <AppText role="heading" variant="header" isCentered>
@@ -41,18 +42,11 @@ export function EmptyView({
       {secondaryAction && (
         <PillButton {...secondaryAction} variant="link" size="small" />
       )}
-    </View>
+    </CenteredView>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 16,
-    padding: 16,
-  },
   texts: { gap: 8, maxWidth: '100%' },
   button: { paddingHorizontal: 28 },
 });

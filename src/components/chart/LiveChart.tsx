@@ -8,8 +8,10 @@ import type { ChartThreshold, ForceRange } from '../../types/chart';
 import { ForceChart } from './ForceChart';
 import { useLayoutSize } from './useLayoutSize';
 
+const EMPTY_TRACE: LiveTrace = { trace: [], ageMs: null };
+
 interface LiveChartProps {
-  value: LiveTrace;
+  value: LiveTrace | undefined;
   color: string;
   /** In net force, as the trace is. */
   thresholds?: readonly ChartThreshold[];
@@ -20,7 +22,7 @@ interface LiveChartProps {
 
 /** The last 30 s of a device. */
 export function LiveChart({
-  value,
+  value = EMPTY_TRACE,
   color,
   thresholds,
   targetBand,

@@ -2,6 +2,9 @@ import type { ChartData, ChartSeries, TimeRange } from '../../types/analysis';
 import type { ChartMark, ChartSegment, SegmentPoint } from '../../types/chart';
 import type { LogEvent } from '../../types/log';
 
+/** About one column per point of a phone's plot. */
+export const CHART_COLUMN_COUNT = 360;
+
 /** Splits a device's points at its gaps. A column is drawn at its center, or as near to it as `range` allows. */
 export function getLogSegments(
   { points }: ChartSeries,

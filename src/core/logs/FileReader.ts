@@ -1,6 +1,7 @@
 import { TICK_INTERVAL_MS, type Clock } from '../../services/Clock';
 import type { BinaryString, FileSystem } from '../../services/FileSystem';
 import type { Scheduler } from '../time/Scheduler';
+import { waitForTick } from '../time/waitForTick';
 import { FileTaskError } from './FileTaskError';
 
 export const MAX_READ_BYTE_LENGTH = 64 * 1024;
@@ -34,7 +35,9 @@ export class FileReader {
     signal?: AbortSignal,
   ): Promise<BinaryString> {
     if (this.clock.getMonotonicMs() - this.lastTickMs > TICK_OVERDUE_MS) {
-      await this.waitForTick();
+      // Reads that resolve at once never return to the event loop by themselves.
+      await waitForTick(this.clock);
+      this.lastTickMs = this.clock.getMonotonicMs();
     }
     if (signal?.aborted) {
       throw new FileTaskError('canceled');
@@ -72,16 +75,5 @@ export class FileReader {
       // A block without a line feed is a partial last line, or damage.
       offset += block.lastIndexOf('\n') + 1 || byteLength;
     }
-  }
-
-  /** Reads that resolve at once never return to the event loop by themselves. */
-  private waitForTick(): Promise<void> {
-    return new Promise(resolve => {
-      const unsubscribe = this.clock.onTick(() => {
-        unsubscribe();
-        this.lastTickMs = this.clock.getMonotonicMs();
-        resolve();
-      });
-    });
   }
 }

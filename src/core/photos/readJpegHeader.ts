@@ -11,7 +11,7 @@ const FRAME_MARKERS = [0xffc0, 0xffc1, 0xffc2];
 const EXIF_PREFIX = 'Exif\0\0';
 const ORIENTATION_TAG = 0x0112;
 const ENTRY_BYTE_LENGTH = 12;
-const UPRIGHT_ORIENTATION = 1;
+export const UPRIGHT_ORIENTATION = 1;
 
 export interface JpegHeader {
   /** In pixels, as stored: before `orientation` is applied. */

@@ -1,10 +1,10 @@
 import { translate } from '../../i18n';
 import type { AlertKind } from '../../types/alert';
 import type { ProofMeasurements, ProofTest } from '../../types/proofTest';
+import { formatTargetLabel } from '../alarms/alarmText';
 import type { AlertCenter } from '../alarms/AlertCenter';
 import type { AlertChannels } from '../alarms/AlertChannels';
 import type { LogRecorder } from '../logs/LogRecorder';
-import { SIMULATED_LABEL_SUFFIX } from '../logs/sessions';
 import { findLimitFailure } from './verdict';
 
 /** A force that oscillates around a narrow band can start and end many holds a second. */
@@ -105,7 +105,6 @@ export class HoldAnnouncer {
 
   private getSubject(): string {
     const { item, device } = this.test;
-    const suffix = device.transport === 'sim' ? SIMULATED_LABEL_SUFFIX : '';
-    return `${item} · ${device.name}${suffix}`;
+    return `${item} · ${formatTargetLabel(device.name, device.transport === 'sim')}`;
   }
 }

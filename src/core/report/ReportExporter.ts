@@ -26,7 +26,7 @@ import { createTestSection } from './testSection';
 export const MAX_REPORT_TEST_COUNT = 50;
 
 /** About one column per point of the printed plot. */
-const CHART_COLUMN_COUNT = 500;
+const PRINTED_COLUMN_COUNT = 500;
 /** The fonts, or a test with its photo. */
 const ESTIMATED_SECTION_BYTE_LENGTH = 1_500_000;
 
@@ -119,7 +119,7 @@ export class ReportExporter {
     const log = await analysis.openLog(sessionId, { signal });
     return {
       log,
-      chart: await log.readChart(log.range, CHART_COLUMN_COUNT, { signal }),
+      chart: await log.readChart(log.range, PRINTED_COLUMN_COUNT, { signal }),
       events: await logs.readEvents(sessionId),
     };
   }

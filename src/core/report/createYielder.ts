@@ -1,23 +1,19 @@
 import { TICK_INTERVAL_MS, type Clock } from '../../services/Clock';
 import { FileTaskError } from '../logs/FileTaskError';
+import { waitForTick } from '../time/waitForTick';
 
 /** Await it between steps of long work. Rejects with a FileTaskError once the work is canceled. */
 export type Yielder = () => Promise<void>;
 
 /**
  * Alarms share the JavaScript thread, so work that has run for a tick's
- * interval waits for the next tick. A timer would stop in the background.
+ * interval waits for the next tick.
  */
 export function createYielder(clock: Clock, signal?: AbortSignal): Yielder {
   let resumedAtMs = clock.getMonotonicMs();
   return async () => {
     if (clock.getMonotonicMs() - resumedAtMs > TICK_INTERVAL_MS) {
-      await new Promise<void>(resolve => {
-        const unsubscribe = clock.onTick(() => {
-          unsubscribe();
-          resolve();
-        });
-      });
+      await waitForTick(clock);
       resumedAtMs = clock.getMonotonicMs();
     }
     if (signal?.aborted) {

@@ -114,8 +114,6 @@ function formatLogRate({ sampleRateHz, failureReason }: LogSession): string {
 
 function createStatisticsTable(input: LogSectionInput): TableBlock {
   const { log, statistics, thresholds, thresholdTimes, unit } = input;
-  const formatLoad = (forceKn: number | null): string =>
-    forceKn === null ? NO_VALUE : formatForceWithUnit(forceKn, unit);
   return {
     type: 'table',
     heading: translate('report.log.statistics'),
@@ -137,15 +135,15 @@ function createStatisticsTable(input: LogSectionInput): TableBlock {
           ? [NO_VALUE, NO_VALUE]
           : [
               translate(`logDetail.statistics.${thresholds[index].direction}`, {
-                force: formatLoad(thresholds[index].thresholdKn),
+                force: formatForceWithUnit(thresholds[index].thresholdKn, unit),
               }),
               formatMeasuredDurationWithUnit(thresholdTimes[index].totalMs),
             ];
       return [
         formatDeviceName(log.session.devices[deviceIndex]),
-        formatLoad(values.maxKn),
-        formatLoad(values.minKn),
-        formatLoad(values.meanKn),
+        formatForceWithUnit(values.maxKn, unit),
+        formatForceWithUnit(values.minKn, unit),
+        formatForceWithUnit(values.meanKn, unit),
         translate('common.percent', {
           percent: formatPercent(values.coverage),
         }),

@@ -27,10 +27,7 @@ export function listCellFields(
     : NO_VALUE;
   return [
     [translate('cells.serialNumber'), serialNumber || NO_VALUE],
-    [
-      translate('cells.capacity'),
-      capacityKn === null ? NO_VALUE : formatForceWithUnit(capacityKn, unit),
-    ],
+    [translate('cells.capacity'), formatForceWithUnit(capacityKn, unit)],
     [
       translate('cells.calibrationDue'),
       getCalibrationWarning(cell, atMs)

@@ -34,8 +34,11 @@ export function formatForce(forceKn: number | null, unit: ForceUnit): string {
   return forceKn < 0 && Number(digits) !== 0 ? `−${digits}` : digits;
 }
 
-export function formatForceWithUnit(forceKn: number, unit: ForceUnit): string {
-  return `${formatForce(forceKn, unit)} ${unit}`;
+export function formatForceWithUnit(
+  forceKn: number | null,
+  unit: ForceUnit,
+): string {
+  return forceKn === null ? NO_VALUE : `${formatForce(forceKn, unit)} ${unit}`;
 }
 
 /** The end of the range that has the larger magnitude, with its sign. */

@@ -11,8 +11,6 @@ import { getSlotColorRole } from '../../theme/colors';
 import { useTheme } from '../../theme/useTheme';
 import type { Device, LiveValue } from '../../types/device';
 
-const EMPTY_TRACE = { trace: [], ageMs: null };
-
 interface DeviceChartProps {
   device: Device;
   value: LiveValue | undefined;
@@ -38,7 +36,7 @@ export function DeviceChart({ device, value }: DeviceChartProps): ReactElement {
   );
   return (
     <LiveChart
-      value={value ?? EMPTY_TRACE}
+      value={value}
       color={colors[getSlotColorRole(device.slot)]}
       thresholds={thresholds}
     />

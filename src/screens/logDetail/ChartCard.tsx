@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { Card } from '../../components/Card';
 import { ForceChart } from '../../components/chart/ForceChart';
 import type { ChartView } from '../../core/chart/ChartView';
+import { CHART_COLUMN_COUNT } from '../../core/chart/logSeries';
 import { formatTimeRange } from '../../core/format/dates';
 import { useContentSize } from '../../hooks/useContentSize';
 import { SPACING } from '../../theme/metrics';
@@ -32,8 +33,6 @@ interface ChartCardProps {
 
 /** The gutter, the card's padding and its border. */
 const HORIZONTAL_INSET = SPACING.gutter + SPACING.rowGap + 1;
-/** About one column per point of a phone's plot. */
-const CHART_COLUMN_COUNT = 360;
 const MIN_CHART_HEIGHT = 180;
 const CHART_HEIGHT_RATIO = 0.27;
 

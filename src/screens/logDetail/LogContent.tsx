@@ -1,6 +1,7 @@
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyView } from '../../components/EmptyView';
+import { LoadingView } from '../../components/LoadingView';
 import { PillButton } from '../../components/PillButton';
 import { ProgressBar } from '../../components/ProgressBar';
 import { useLiveStore } from '../../hooks/useLiveValue';
@@ -8,7 +9,6 @@ import { useOpenTab } from '../../hooks/useOpenTab';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { TaskOptions } from '../../types/analysis';
 import type { LogSession } from '../../types/log';
-import { LoadingView } from '../logs/LoadingView';
 import { CsvExportButton } from './CsvExportButton';
 import { EventList } from './EventList';
 import { LogAnalysisView } from './LogAnalysisView';

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { EmptyView } from '../../components/EmptyView';
 import { IconButton } from '../../components/IconButton';
+import { LoadingView } from '../../components/LoadingView';
 import { PillButton } from '../../components/PillButton';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { useRuntime } from '../../hooks/useRuntime';
-import { LoadingView } from './LoadingView';
 import { LogList } from './LogList';
 import { searchSessions } from './logListItems';
 

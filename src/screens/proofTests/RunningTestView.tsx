@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { LiveChart } from '../../components/chart/LiveChart';
 import { ForceValue } from '../../components/ForceValue';
+import { LoadingView } from '../../components/LoadingView';
 import { MetricGrid, MetricRow } from '../../components/MetricRow';
 import { Screen } from '../../components/Screen';
 import { SlotBadge } from '../../components/SlotBadge';
@@ -21,11 +22,8 @@ import type { Device } from '../../types/device';
 import type { ProofTest } from '../../types/proofTest';
 import { ForceReadout } from '../dashboard/ForceReadout';
 import { StatusLine } from '../dashboard/StatusLine';
-import { LoadingView } from '../logs/LoadingView';
 import { FinishButton } from './FinishButton';
 import { HoldCard } from './HoldCard';
-
-const EMPTY_TRACE = { trace: [], ageMs: null };
 
 /** Leaving the screen does not stop the test. */
 export function RunningTestView({ test }: { test: ProofTest }): ReactElement {
@@ -87,7 +85,7 @@ function LiveTest({ test, device }: LiveTestProps): ReactElement {
           />
         </MetricGrid>
         <LiveChart
-          value={snapshot.value ?? EMPTY_TRACE}
+          value={snapshot.value}
           color={colors[color]}
           thresholds={getMaximumLines(test, unit)}
           targetBand={getTargetBand(criteria)}

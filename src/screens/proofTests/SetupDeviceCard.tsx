@@ -66,6 +66,7 @@ function LiveForce({ deviceId }: { deviceId: string }): ReactElement {
       forceKn={value?.lastValue ?? null}
       unit={unit}
       freshness={value?.freshness ?? 'none'}
+      isLowerBound={value?.isOverloaded}
     />
   );
 }

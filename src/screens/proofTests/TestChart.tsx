@@ -4,7 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { ForceChart } from '../../components/chart/ForceChart';
 import { useLayoutSize } from '../../components/chart/useLayoutSize';
 import { computeChartGeometry } from '../../core/chart/chartGeometry';
-import { getLogGaps, getLogSegments } from '../../core/chart/logSeries';
+import {
+  CHART_COLUMN_COUNT,
+  getLogGaps,
+  getLogSegments,
+} from '../../core/chart/logSeries';
 import { getTargetBand } from '../../core/proofTests/criteria';
 import { getMaximumLines } from '../../core/proofTests/proofTexts';
 import { useRuntime } from '../../hooks/useRuntime';
@@ -15,9 +19,6 @@ import type { TaskOptions } from '../../types/analysis';
 import type { ProofTest } from '../../types/proofTest';
 import { TaskErrorNotice } from '../logDetail/TaskErrorNotice';
 import { useLogTask } from '../logDetail/useLogTask';
-
-/** About one column per point of a phone's plot. */
-const CHART_COLUMN_COUNT = 360;
 
 /** The whole log of a finished test, with its target band and maximum. */
 export function TestChart({ test }: { test: ProofTest }): ReactElement {

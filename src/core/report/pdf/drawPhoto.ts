@@ -7,7 +7,10 @@ import {
 import { translate } from '../../../i18n';
 import type { PhotoBlock } from '../../../types/report';
 import type { FileReader } from '../../logs/FileReader';
-import { readJpegHeader } from '../../photos/readJpegHeader';
+import {
+  readJpegHeader,
+  UPRIGHT_ORIENTATION,
+} from '../../photos/readJpegHeader';
 import type { Yielder } from '../createYielder';
 import { readFileBytes } from './bytes';
 import { embedPng } from './embedPng';
@@ -16,7 +19,6 @@ import { CONTENT_WIDTH, MARGIN, PAGE, TEXT } from './style';
 import { drawParagraph } from './textBlocks';
 
 const MAX_PHOTO_HEIGHT = 340;
-const UPRIGHT_ORIENTATION = 1;
 
 type Matrix = [number, number, number, number, number, number];
 

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { useTheme } from '../../theme/useTheme';
+import { ActivityIndicator } from 'react-native';
+import { useTheme } from '../theme/useTheme';
+import { AppText } from './AppText';
+import { CenteredView } from './CenteredView';
 
 interface LoadingViewProps {
   label: string;
@@ -14,22 +15,12 @@ export function LoadingView({
 }: LoadingViewProps): ReactElement {
   const { colors } = useTheme();
   return (
-    <View style={styles.container}>
+    <CenteredView>
       <ActivityIndicator color={colors.accent} />
       <AppText color="textSecondary" isCentered>
         {label}
       </AppText>
       {children}
-    </View>
+    </CenteredView>
   );
 }
-
-const styles = StyleSheet.create({
-  container: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 16,
-    padding: 16,
-  },
-});
