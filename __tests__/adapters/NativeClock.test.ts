@@ -1,7 +1,7 @@
 import { loadAdapter, loadReactNative } from './support/loadReactNative';
 import { createTurboEvent, mockTurboModule } from './support/mockTurboModule';
 
-function setUp() {
+function createHarness() {
   loadReactNative('android');
   const native = mockTurboModule('@tautline/monitoring', {
     onTick: createTurboEvent(),
@@ -13,14 +13,14 @@ function setUp() {
 }
 
 test('starts one native tick for several listeners', () => {
-  const { native, clock } = setUp();
+  const { native, clock } = createHarness();
   clock.onTick(() => {});
   clock.onTick(() => {});
   expect(native.startTick.mock.calls).toEqual([[50]]);
 });
 
 test('keeps the tick for other listeners when one unsubscribes twice', () => {
-  const { native, clock } = setUp();
+  const { native, clock } = createHarness();
   const listener = jest.fn();
   clock.onTick(listener);
   const unsubscribe = clock.onTick(() => {});
@@ -32,7 +32,7 @@ test('keeps the tick for other listeners when one unsubscribes twice', () => {
 });
 
 test('stops the native tick after the last listener', () => {
-  const { native, clock } = setUp();
+  const { native, clock } = createHarness();
   clock.onTick(() => {})();
   expect(native.stopTick).toHaveBeenCalledTimes(1);
 });

@@ -1,6 +1,6 @@
 import { loadAdapter, loadReactNative } from './support/loadReactNative';
 
-function setUp(platform) {
+function createHarness(platform) {
   const players = [];
   const findPlayer = key => players.find(player => player.key === key);
   let category = null;
@@ -28,14 +28,14 @@ test.each([
 ])(
   'on %s, loads %s in a category that silent mode does not mute',
   (platform, path, category) => {
-    const { players, soundPlayer } = setUp(platform);
+    const { players, soundPlayer } = createHarness(platform);
     soundPlayer.play('siren');
     expect(players).toMatchObject([{ path, category }]);
   },
 );
 
 test('plays the same sound twice at once', () => {
-  const { players, finishLoading, soundPlayer } = setUp('android');
+  const { players, finishLoading, soundPlayer } = createHarness('android');
   soundPlayer.play('siren');
   soundPlayer.play('siren');
   finishLoading();
@@ -43,7 +43,7 @@ test('plays the same sound twice at once', () => {
 });
 
 test('releases a player when its sound ends', () => {
-  const { players, finishLoading, soundPlayer } = setUp('ios');
+  const { players, finishLoading, soundPlayer } = createHarness('ios');
   soundPlayer.play('bell');
   finishLoading();
   players[0].onEnd(true);
@@ -51,7 +51,7 @@ test('releases a player when its sound ends', () => {
 });
 
 test('stopAll releases a sound that is playing', () => {
-  const { players, finishLoading, soundPlayer } = setUp('ios');
+  const { players, finishLoading, soundPlayer } = createHarness('ios');
   soundPlayer.play('bell');
   finishLoading();
   soundPlayer.stopAll();
@@ -59,7 +59,7 @@ test('stopAll releases a sound that is playing', () => {
 });
 
 test('stopAll cancels a sound that is still loading', () => {
-  const { players, finishLoading, soundPlayer } = setUp('android');
+  const { players, finishLoading, soundPlayer } = createHarness('android');
   soundPlayer.play('horn');
   soundPlayer.stopAll();
   finishLoading();

@@ -22,7 +22,7 @@ const findService = name =>
   manifest.application.service.find(service => service.name === name);
 
 describe('the phone app', () => {
-  it('declares every permission that an adapter requests', () => {
+  test('declares every permission that an adapter requests', () => {
     const requested = findInSources(
       'src/adapters',
       '.ts',
@@ -34,7 +34,7 @@ describe('the phone app', () => {
     );
   });
 
-  it('declares or removes every permission in the manifest of an npm dependency', () => {
+  test('declares or removes every permission in the manifest of an npm dependency', () => {
     const libraryPermissions = Object.keys(packageJson.dependencies)
       .map(name => `node_modules/${name}/android/src/main/AndroidManifest.xml`)
       .filter(filePath => existsSync(resolveProjectPath(filePath)))
@@ -49,7 +49,7 @@ describe('the phone app', () => {
     );
   });
 
-  it('limits the location permissions to Android 11 and earlier', () => {
+  test('limits the location permissions to Android 11 and earlier', () => {
     const locationPermissions = permissions.filter(({ name }) =>
       name.endsWith('_LOCATION'),
     );
@@ -59,14 +59,14 @@ describe('the phone app', () => {
     ).toEqual(['30', '30']);
   });
 
-  it('removes the duplicate location permissions that Google Play rejects', () => {
+  test('removes the duplicate location permissions that Google Play rejects', () => {
     expect(manifest['uses-permission-sdk-23']).toEqual([
       { name: qualifyPermission('ACCESS_FINE_LOCATION'), node: 'remove' },
       { name: qualifyPermission('ACCESS_COARSE_LOCATION'), node: 'remove' },
     ]);
   });
 
-  it('declares the foreground service type that the adapter starts', () => {
+  test('declares the foreground service type that the adapter starts', () => {
     expect(
       findInSources('src/adapters', '.ts', /FOREGROUND_SERVICE_TYPE_(\w+)/g),
     ).toEqual(['CONNECTED_DEVICE']);
@@ -76,7 +76,7 @@ describe('the phone app', () => {
     });
   });
 
-  it.each([
+  test.each([
     'CHANGE_NETWORK_STATE',
     'FOREGROUND_SERVICE',
     'FOREGROUND_SERVICE_CONNECTED_DEVICE',
@@ -87,7 +87,7 @@ describe('the phone app', () => {
     expect(listNames(permissions)).toContain(qualifyPermission(name));
   });
 
-  it('has the drawable that notifications use as their icon', () => {
+  test('has the drawable that notifications use as their icon', () => {
     const [name] = findInSources('src/adapters', '.ts', /smallIcon: '(\w+)'/g);
 
     expect(
@@ -95,11 +95,11 @@ describe('the phone app', () => {
     ).toHaveProperty('vector');
   });
 
-  it('allows cleartext traffic in release builds, for the repeater', () => {
+  test('allows cleartext traffic in release builds, for the repeater', () => {
     expect(manifest.application.usesCleartextTraffic).toBe('true');
   });
 
-  it('excludes its files from cloud backup and device transfer', () => {
+  test('excludes its files from cloud backup and device transfer', () => {
     const { allowBackup, dataExtractionRules } = manifest.application;
     const rulesPath = `android/app/src/main/res/${dataExtractionRules.slice(1)}.xml`;
     const rules = readXml(rulesPath)['data-extraction-rules'];
@@ -115,7 +115,7 @@ describe('the phone app', () => {
     });
   });
 
-  it('removes the telemetry backend of the billing library', () => {
+  test('removes the telemetry backend of the billing library', () => {
     const service = findService(
       'com.google.android.datatransport.runtime.backends.TransportBackendDiscovery',
     );
@@ -123,7 +123,7 @@ describe('the phone app', () => {
     expect(service.node).toBe('remove');
   });
 
-  it('starts the component that app.json names', () => {
+  test('starts the component that app.json names', () => {
     expect(
       findInSources(
         'android/app',
@@ -135,30 +135,30 @@ describe('the phone app', () => {
 });
 
 describe('the Wear OS app', () => {
-  it('is not part of the phone build', () => {
+  test('is not part of the phone build', () => {
     expect(readProjectFile('android/settings.gradle')).not.toMatch(/wear/i);
   });
 
-  it('installs only on a watch', () => {
+  test('installs only on a watch', () => {
     expect(wearManifest['uses-feature']).toEqual([
       { name: 'android.hardware.type.watch' },
     ]);
   });
 
-  it('needs no permission but vibration', () => {
+  test('needs no permission but vibration', () => {
     expect(listNames(wearManifest['uses-permission'])).toEqual([
       qualifyPermission('VIBRATE'),
     ]);
   });
 });
 
-it('signs releases with the upload key only', () => {
+test('signs releases with the upload key only', () => {
   expect(findInSources('android', '.gradle', /signingConfigs\.(\w+)/g)).toEqual(
     ['upload'],
   );
 });
 
-it('defines every resource that an XML file refers to', () => {
+test('defines every resource that an XML file refers to', () => {
   const definedNames = [
     ...listProjectFiles('android', '.xml').map(
       filePath => filePath.match(/(\w+)\.xml$/)[1],
@@ -179,7 +179,7 @@ it('defines every resource that an XML file refers to', () => {
   expect(definedNames).toEqual(expect.arrayContaining(referencedNames));
 });
 
-it('takes its version from app.json', () => {
+test('takes its version from app.json', () => {
   expect(findInSources('android', '.gradle', /versionName = (.+)/g)).toEqual([
     'appJson.version',
   ]);

@@ -35,7 +35,7 @@ function readSound(name) {
 }
 
 describe('sounds', () => {
-  it('has one file per sound name', () => {
+  test('has one file per sound name', () => {
     expect(listFileNames(SOUNDS_DIRECTORY, '.wav').sort()).toEqual(
       Object.keys(SOUND_DEFINITIONS)
         .map(name => `${name}.wav`)
@@ -43,22 +43,22 @@ describe('sounds', () => {
     );
   });
 
-  it.each(ALARM_SOUNDS)('plays %s for 2 to 3 s', name => {
+  test.each(ALARM_SOUNDS)('plays %s for 2 to 3 s', name => {
     expect(readSound(name).durationSeconds).toBeGreaterThanOrEqual(2);
     expect(readSound(name).durationSeconds).toBeLessThanOrEqual(3);
   });
 
-  it.each(ALARM_SOUNDS)('plays %s above -8 dBFS', name => {
+  test.each(ALARM_SOUNDS)('plays %s above -8 dBFS', name => {
     expect(readSound(name).rmsDbfs).toBeGreaterThan(-8);
   });
 
-  it('copies the sounds into the Android app', () => {
+  test('copies the sounds into the Android app', () => {
     expect(readProjectFile('android/app/build.gradle')).toContain(
       `from("../../${SOUNDS_DIRECTORY}")`,
     );
   });
 
-  it('copies every sound into the iOS app', () => {
+  test('copies every sound into the iOS app', () => {
     expect(phoneResourcePaths).toEqual(
       expect.arrayContaining(listProjectFiles(SOUNDS_DIRECTORY, '.wav')),
     );
@@ -66,7 +66,7 @@ describe('sounds', () => {
 });
 
 describe('fonts', () => {
-  it('has a file for every font that the app names', () => {
+  test('has a file for every font that the app names', () => {
     const usedFileNames = findInSources('src', '.ts', FONT_NAME_PATTERN).map(
       name => `${name}.ttf`,
     );
@@ -76,19 +76,19 @@ describe('fonts', () => {
     );
   });
 
-  it('copies the fonts into both Android apps', () => {
+  test('copies the fonts into both Android apps', () => {
     expect(readProjectFile('android/shared/application.gradle')).toContain(
       `"${FONTS_DIRECTORY}"`,
     );
   });
 
-  it('copies every font into the iOS app', () => {
+  test('copies every font into the iOS app', () => {
     expect(phoneResourcePaths).toEqual(
       expect.arrayContaining(listProjectFiles(FONTS_DIRECTORY, '.ttf')),
     );
   });
 
-  it('registers the text and icon fonts with iOS', () => {
+  test('registers the text and icon fonts with iOS', () => {
     const expectedFileNames = [
       ...listFileNames(FONTS_DIRECTORY, '.ttf'),
       ...listFileNames(
@@ -102,7 +102,7 @@ describe('fonts', () => {
     );
   });
 
-  it('copies and registers every font that the Apple Watch app names', () => {
+  test('copies and registers every font that the Apple Watch app names', () => {
     const usedFileNames = findInSources(
       'ios/TautlineWatch',
       '.swift',

@@ -13,7 +13,7 @@ const listSettingValues = (owner, name) => [
 ];
 
 describe('the Xcode project', () => {
-  it('refers only to files that exist', () => {
+  test('refers only to files that exist', () => {
     const missingPaths = project.filePaths
       .filter(filePath => !filePath.startsWith('ios/Pods/'))
       .filter(filePath => !existsSync(resolveProjectPath(filePath)));
@@ -21,7 +21,7 @@ describe('the Xcode project', () => {
     expect(missingPaths).toEqual([]);
   });
 
-  it.each(['Tautline', 'TautlineWatch'])(
+  test.each(['Tautline', 'TautlineWatch'])(
     'compiles every Swift file of %s',
     name => {
       expect(project.getTarget(name).sourcePaths.sort()).toEqual(
@@ -30,7 +30,7 @@ describe('the Xcode project', () => {
     },
   );
 
-  it('has the version in app.json', () => {
+  test('has the version in app.json', () => {
     expect(listSettingValues(project, 'MARKETING_VERSION')).toEqual([
       appJson.version,
     ]);
@@ -38,19 +38,19 @@ describe('the Xcode project', () => {
 });
 
 describe('the phone app', () => {
-  it('has the application id of the Android app', () => {
+  test('has the application id of the Android app', () => {
     expect(listSettingValues(phoneTarget, 'PRODUCT_BUNDLE_IDENTIFIER')).toEqual(
       findInSources('android', '.gradle', /applicationId = "(.+)"/g),
     );
   });
 
-  it('starts the component that app.json names', () => {
+  test('starts the component that app.json names', () => {
     expect(
       findInSources('ios/Tautline', '.swift', /withModuleName: "(\w+)"/g),
     ).toEqual([appJson.name]);
   });
 
-  it('names its scene delegate in Info.plist', () => {
+  test('names its scene delegate in Info.plist', () => {
     const [className] = findInSources(
       'ios/Tautline',
       '.swift',
@@ -65,11 +65,11 @@ describe('the phone app', () => {
     );
   });
 
-  it('runs in the background for Bluetooth only', () => {
+  test('runs in the background for Bluetooth only', () => {
     expect(info.UIBackgroundModes).toEqual(['bluetooth-central']);
   });
 
-  it.each([
+  test.each([
     'BluetoothAlways',
     'Camera',
     'LocalNetwork',
@@ -79,7 +79,7 @@ describe('the phone app', () => {
     expect(info[`NS${name}UsageDescription`]).toMatch(/\w/);
   });
 
-  it('is entitled to the interruption level of its notifications', () => {
+  test('is entitled to the interruption level of its notifications', () => {
     const [entitlementsPath] = listSettingValues(
       phoneTarget,
       'CODE_SIGN_ENTITLEMENTS',
@@ -93,7 +93,7 @@ describe('the phone app', () => {
     });
   });
 
-  it('bundles a privacy manifest that declares no data collection', () => {
+  test('bundles a privacy manifest that declares no data collection', () => {
     const manifestPath = 'ios/Tautline/PrivacyInfo.xcprivacy';
 
     expect(phoneTarget.resourcePaths).toContain(manifestPath);
@@ -105,11 +105,11 @@ describe('the phone app', () => {
 });
 
 describe('the Apple Watch app', () => {
-  it('is not part of the phone build', () => {
+  test('is not part of the phone build', () => {
     expect(phoneTarget).toMatchObject({ dependencies: [], embeddedPaths: [] });
   });
 
-  it('is the companion of the phone app', () => {
+  test('is the companion of the phone app', () => {
     const [phoneId] = listSettingValues(
       phoneTarget,
       'PRODUCT_BUNDLE_IDENTIFIER',

@@ -68,7 +68,7 @@ function getPrimitiveSwiftType(field) {
   return { string: 'String', boolean: 'Bool' }[field.type] ?? null;
 }
 
-it.each(schemas)(
+test.each(schemas)(
   'gives %s the field names of its schema',
   (typeName, schema) => {
     expect(Object.keys(parseSwiftFields(typeName)).sort()).toEqual(
@@ -77,7 +77,7 @@ it.each(schemas)(
   },
 );
 
-it.each(schemas)(
+test.each(schemas)(
   'gives %s the primitive types of its schema',
   (typeName, schema) => {
     const expectedTypes = Object.entries(schema.shape)
@@ -90,7 +90,7 @@ it.each(schemas)(
   },
 );
 
-it.each(outgoingSchemas)(
+test.each(outgoingSchemas)(
   'gives %s the discriminator of its schema',
   (typeName, schema) => {
     const discriminator = 'type' in schema.shape ? 'type' : 'name';
@@ -101,7 +101,7 @@ it.each(outgoingSchemas)(
   },
 );
 
-it.each([
+test.each([
   ['RuleDirection', watchRuleSchema.shape.direction.options],
   ['RuleState', watchRuleSchema.shape.state.options],
   ['DeviceStatus', watchDeviceSchema.shape.status.options],
@@ -113,7 +113,7 @@ it.each([
   expect(parseSwiftCases(typeName)).toEqual(expectedCases);
 });
 
-it('uses the intervals and timeouts of the protocol', () => {
+test('uses the intervals and timeouts of the protocol', () => {
   expect(parseSwiftFields('WatchTiming')).toEqual({
     listenIntervalMs: String(WATCH_LISTEN_INTERVAL_MS),
     staleAfterMs: String(WATCH_STALE_AFTER_MS),

@@ -15,13 +15,13 @@ async function restartInBackground() {
 }
 
 describe('a process that starts in the background', () => {
-  it('does not reconnect its devices', async () => {
+  test('does not reconnect its devices', async () => {
     const { runtime } = await restartInBackground();
 
     expect(runtime.devices.listDevices()).toEqual([]);
   });
 
-  it('reconnects its devices when the app is opened', async () => {
+  test('reconnects its devices when the app is opened', async () => {
     const { runtime, services } = await restartInBackground();
 
     services.appLifecycle.setForeground(true);

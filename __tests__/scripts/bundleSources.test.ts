@@ -3,7 +3,7 @@ import {
   findDevelopmentSources,
 } from '../../scripts/bundles/bundleSources';
 
-it.each([
+test.each([
   'dev/fakes/FakeBilling.ts',
   '__tests__/support/setup.ts',
   'src/core/force.test.ts',
@@ -13,13 +13,13 @@ it.each([
   ]);
 });
 
-it('accepts a directory named dev inside a library', () => {
+test('accepts a directory named dev inside a library', () => {
   expect(findDevelopmentSources(['node_modules/library/dev/index.js'])).toEqual(
     [],
   );
 });
 
-it('distinguishes libraries whose names share a prefix', () => {
+test('distinguishes libraries whose names share a prefix', () => {
   const directoryByLibrary = {
     svg: 'node_modules/svg',
     'svg-charts': 'node_modules/svg-charts',

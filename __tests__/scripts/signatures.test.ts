@@ -12,7 +12,7 @@ describe('Kotlin', () => {
   const findMissing = source =>
     findMissingSignatures(expected, parseKotlinSignatures(source));
 
-  it('accepts wrapped parameters with other names', () => {
+  test('accepts wrapped parameters with other names', () => {
     expect(
       findMissing(
         'override fun read(\n  key: String?,\n  raw: Boolean,\n): Double = 1.0',
@@ -20,7 +20,7 @@ describe('Kotlin', () => {
     ).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['name', 'override fun load(id: String?, isRaw: Boolean): Double'],
     ['parameter type', 'override fun read(id: String?, isRaw: Int): Double'],
     ['nullability', 'override fun read(id: String, isRaw: Boolean): Double'],
@@ -37,13 +37,13 @@ describe('Objective-C', () => {
   const findMissing = source =>
     findMissingSignatures(expected, parseObjectiveCSignatures(source));
 
-  it('accepts a definition with other parameter names', () => {
+  test('accepts a definition with other parameter names', () => {
     expect(
       findMissing('- (void)read:(NSString *)name isRaw:(BOOL)raw\n{\n}'),
     ).toEqual([]);
   });
 
-  it.each([
+  test.each([
     ['selector', '- (void)read:(NSString *)key raw:(BOOL)isRaw {}'],
     ['parameter type', '- (void)read:(NSString *)key isRaw:(double)isRaw {}'],
     ['return type', '- (BOOL)read:(NSString *)key isRaw:(BOOL)isRaw {}'],
@@ -54,6 +54,6 @@ describe('Objective-C', () => {
   });
 });
 
-it('rejects a generated spec in which no signature was found', () => {
+test('rejects a generated spec in which no signature was found', () => {
   expect(() => findMissingSignatures([], [])).toThrow('no method signatures');
 });

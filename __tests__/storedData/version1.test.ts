@@ -16,7 +16,7 @@ beforeEach(async () => {
   app = await launchOnFixtures();
 });
 
-/** Brings both stored devices within reach, and waits for their reconnection. */
+/** Makes both stored devices reachable, and waits for their reconnection. */
 async function streamForces(bluetoothKn: number, wifiKn: number) {
   const { bluetooth, tcp } = app.services;
   const wifiCell = new FakeLineScale(app.clock);

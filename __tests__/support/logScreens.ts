@@ -3,7 +3,7 @@ import { createTestRuntime, type TestRuntime } from './createTestRuntime';
 import { decodeUtf8, parseCsv, settleFileWork, storeLog } from './logs';
 import { press, renderApp, runInAct, type RenderedApp } from './renderApp';
 
-/** Lets the selected range come to rest, and each read that follows another finish. */
+/** Waits for the debounce of the selected range, and for each chained read. */
 export async function settleAnalysis(app: RenderedApp) {
   await app.advance(200);
   for (let round = 0; round < 3; round++) {

@@ -56,7 +56,7 @@ export class FakeBilling implements Billing {
     this.changes.emit();
   }
 
-  /** Lets every subscription run out now. Lifetime purchases stay. */
+  /** Expires every subscription now. Lifetime purchases stay. */
   expireSubscriptions(): void {
     const now = new Date(this.clock.getWallTimeMs()).toISOString();
     this.purchases = this.purchases.map(purchase => ({

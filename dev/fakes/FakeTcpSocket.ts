@@ -57,12 +57,12 @@ export class FakeTcpSocket implements TcpSocket {
     }
   }
 
-  /** Stalls this reader. The peer becomes congested as its writes pile up. */
+  /** Stalls this reader. The peer becomes congested as its writes accumulate. */
   pauseReading(): void {
     this.unreadChunks ??= [];
   }
 
-  /** Delivers what has piled up as one chunk. */
+  /** Delivers the buffered bytes as one chunk. */
   resumeReading(): void {
     const chunks = this.unreadChunks ?? [];
     this.unreadChunks = null;

@@ -37,7 +37,7 @@ export function createUpgradeRequest(host: string, port: number): Buffer {
   return Buffer.from(lines.join('\r\n') + HEAD_TERMINATOR);
 }
 
-/** Speaks RFC 6455 over a TcpNetwork, so that a receiver exercises the real server. */
+/** Implements RFC 6455 over a TcpNetwork, so that a receiver exercises the real server. */
 export class FakeWebSocketClient implements WebSocketClient {
   constructor(private readonly tcp: TcpNetwork) {}
 

@@ -22,7 +22,7 @@ export interface BackgroundFeature {
   foregroundService: ForegroundService;
 }
 
-/** Keeps the process running while something is monitored, and lets it rest otherwise. */
+/** Keeps the process running while something is monitored, and pauses the tick otherwise. */
 export function wireBackground(runtime: Dependencies): BackgroundFeature {
   const { services, scheduler, devices, bleLink, repeater } = runtime;
   const { alerts, alertHistory, recorder } = runtime;
@@ -76,7 +76,7 @@ export function wireBackground(runtime: Dependencies): BackgroundFeature {
   return { foregroundService };
 }
 
-/** A log gets the fault alerts of a rule, and its failure reaches a phone in a pocket. */
+/** A log gets the fault alerts of a rule, and its failure raises an alert, which also signals in the background. */
 function wireLogAlerts(runtime: Dependencies): void {
   const { alerts, faults, notificationAccess, recorder } = runtime;
   recorder.store.subscribe(({ sessionIds, sessionIdByDeviceId }, previous) => {

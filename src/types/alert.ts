@@ -22,7 +22,7 @@ const historyEntrySchema = z.object({
   /** Orders the entries, whatever happens to the wall clock. */
   sequenceNumber: z.int(),
   key: z.string(),
-  /** `alarm` is red, `fault` is amber, and `notice` is good news. */
+  /** `alarm` is red, `fault` is amber, and `notice` is green. */
   kind: z.enum(['alarm', 'fault', 'notice']),
   message: z.union([textMessageSchema, limitMessageSchema]),
   /** Epoch milliseconds. */

@@ -11,7 +11,7 @@ const PRO_ENTITLEMENT = {
   expiresAt: null,
 };
 
-function setUp(...purchases) {
+function createHarness(...purchases) {
   loadReactNative('android');
   const native = mockTurboModule('@tautline/billing', {
     getPurchases: jest.fn(async () => JSON.stringify(purchases)),
@@ -32,13 +32,13 @@ function setUp(...purchases) {
 
 describe('entitlements', () => {
   test('take their option and period from the product id', async () => {
-    expect(await setUp(PRO_YEAR).billing.getEntitlements()).toEqual([
+    expect(await createHarness(PRO_YEAR).billing.getEntitlements()).toEqual([
       PRO_ENTITLEMENT,
     ]);
   });
 
   test('stay active past their expiry while the store lists them', async () => {
-    const { billing } = setUp({
+    const { billing } = createHarness({
       ...PRO_YEAR,
       expiresAtMs: Date.UTC(2020, 0, 1),
     });
@@ -48,7 +48,7 @@ describe('entitlements', () => {
   });
 
   test('are inactive while pending', async () => {
-    const { billing } = setUp({ ...PRO_YEAR, state: 'pending' });
+    const { billing } = createHarness({ ...PRO_YEAR, state: 'pending' });
     expect(await billing.getEntitlements()).toEqual([
       { ...PRO_ENTITLEMENT, active: false },
     ]);
@@ -61,12 +61,12 @@ describe('entitlements', () => {
     { productId: 'watch_year' },
   ])('omit a purchase with %j', async fields => {
     expect(
-      await setUp({ ...PRO_YEAR, ...fields }).billing.getEntitlements(),
+      await createHarness({ ...PRO_YEAR, ...fields }).billing.getEntitlements(),
     ).toEqual([]);
   });
 
   test('reject when the store fails, because an empty list would revoke them', async () => {
-    const { native, billing } = setUp();
+    const { native, billing } = createHarness();
     native.getPurchases.mockRejectedValue(new Error('unreachable'));
     await expect(billing.getEntitlements()).rejects.toThrow('unreachable');
   });
@@ -74,7 +74,7 @@ describe('entitlements', () => {
 
 describe('acknowledgement', () => {
   test('follows a purchase', async () => {
-    const { native, billing } = setUp(UNACKNOWLEDGED);
+    const { native, billing } = createHarness(UNACKNOWLEDGED);
     native.purchase.mockResolvedValue('purchased');
     expect(await billing.purchase('pro', 'year')).toBe('purchased');
     await flushMicrotasks();
@@ -82,7 +82,7 @@ describe('acknowledgement', () => {
   });
 
   test('is retried by the next query, without withholding the entitlement', async () => {
-    const { native, billing } = setUp(UNACKNOWLEDGED);
+    const { native, billing } = createHarness(UNACKNOWLEDGED);
     native.acknowledgePurchase.mockRejectedValue(new Error('unreachable'));
     expect(await billing.getEntitlements()).toEqual([PRO_ENTITLEMENT]);
     await billing.getEntitlements();
@@ -90,7 +90,7 @@ describe('acknowledgement', () => {
   });
 
   test.each(['pending', 'suspended'])('skips a %s purchase', async state => {
-    const { native, billing } = setUp({ ...UNACKNOWLEDGED, state });
+    const { native, billing } = createHarness({ ...UNACKNOWLEDGED, state });
     await billing.getEntitlements();
     expect(native.acknowledgePurchase).not.toHaveBeenCalled();
   });
@@ -101,14 +101,14 @@ describe('a purchase', () => {
     ['month', 'wifi_month', true],
     ['lifetime', 'wifi_lifetime', false],
   ])('of period %s buys %s', async (period, productId, isSubscription) => {
-    const { native, billing } = setUp();
+    const { native, billing } = createHarness();
     native.purchase.mockResolvedValue('canceled');
     expect(await billing.purchase('wifi', period)).toBe('canceled');
     expect(native.purchase).toHaveBeenCalledWith(productId, isSubscription);
   });
 
   test('that the App Store leaves pending is listed until it is approved', async () => {
-    const { native, purchases, billing } = setUp();
+    const { native, purchases, billing } = createHarness();
     native.purchase.mockResolvedValue('pending');
     await billing.purchase('pro', 'year');
     expect(await billing.getEntitlements()).toEqual([
@@ -119,7 +119,7 @@ describe('a purchase', () => {
   });
 
   test('that is pending and unlisted is cleared by Restore', async () => {
-    const { native, billing } = setUp();
+    const { native, billing } = createHarness();
     native.purchase.mockResolvedValue('pending');
     await billing.purchase('pro', 'year');
     expect(await billing.restore()).toEqual([]);
@@ -128,14 +128,14 @@ describe('a purchase', () => {
   test.each(['purchased', 'pending'])(
     'of an owned product in state %s has that outcome',
     async state => {
-      const { native, billing } = setUp({ ...PRO_YEAR, state });
+      const { native, billing } = createHarness({ ...PRO_YEAR, state });
       native.purchase.mockResolvedValue('alreadyOwned');
       expect(await billing.purchase('pro', 'year')).toBe(state);
     },
   );
 
   test('of an owned product that grants nothing rejects', async () => {
-    const { native, billing } = setUp();
+    const { native, billing } = createHarness();
     native.purchase.mockResolvedValue('alreadyOwned');
     await expect(billing.purchase('pro', 'year')).rejects.toThrow(
       'already owned',
@@ -144,7 +144,7 @@ describe('a purchase', () => {
 });
 
 test('offers cover nine products, queried by type', async () => {
-  const { native, billing } = setUp();
+  const { native, billing } = createHarness();
   expect(await billing.getOffers()).toHaveLength(9);
   expect(native.getProducts).toHaveBeenCalledWith(
     ['pro_lifetime', 'multilog_lifetime', 'wifi_lifetime'],
@@ -153,7 +153,7 @@ test('offers cover nine products, queried by type', async () => {
 });
 
 test('offers omit the products that the store does not know', async () => {
-  const { native, billing } = setUp();
+  const { native, billing } = createHarness();
   native.getProducts.mockResolvedValue(
     '[{"productId":"pro_month","displayPrice":"$2.99"}]',
   );
@@ -163,14 +163,14 @@ test('offers omit the products that the store does not know', async () => {
 });
 
 test('only Restore synchronizes, which can prompt for a sign-in', async () => {
-  const { native, billing } = setUp(PRO_YEAR);
+  const { native, billing } = createHarness(PRO_YEAR);
   await billing.getEntitlements();
   await billing.restore();
   expect(native.syncPurchases).toHaveBeenCalledTimes(1);
 });
 
 test('receives a change that the store reports as soon as observing starts', () => {
-  const { native, billing } = setUp();
+  const { native, billing } = createHarness();
   const listener = jest.fn();
   native.startObserving.mockImplementation(() =>
     native.onPurchasesChanged.emit(),

@@ -1,7 +1,7 @@
 import { flushMicrotasks } from '../../../dev/fakes/VirtualClock';
 import { createBleError, loadBlePlx, PROFILE } from '../support/loadBlePlx';
 
-function setUp(platform = 'android') {
+function createHarness(platform = 'android') {
   const context = loadBlePlx(platform);
   const listener = { onBytes: jest.fn(), onClose: jest.fn() };
   return {
@@ -23,13 +23,13 @@ test.each([
   ['android', { timeout: 5000 }],
   ['ios', {}],
 ])('on %s, connects with options %j', async (platform, options) => {
-  const { native, connect } = setUp(platform);
+  const { native, connect } = createHarness(platform);
   await connect().opened;
   expect(native.connectToDevice).toHaveBeenCalledWith('A', options);
 });
 
 test('delivers notifications as bytes and skips null values', async () => {
-  const { connect, emitValue, listener } = setUp();
+  const { connect, emitValue, listener } = createHarness();
   await connect().opened;
   emitValue(null);
   emitValue('AQL/');
@@ -39,7 +39,7 @@ test('delivers notifications as bytes and skips null values', async () => {
 test.each([true, false])(
   'writes with response %s when the characteristic says so',
   async isWritableWithResponse => {
-    const { native, connect } = setUp();
+    const { native, connect } = createHarness();
     native.characteristicsForDevice.mockResolvedValue([
       { id: 1, uuid: PROFILE.writeUuid, isWritableWithResponse },
       { id: 2, uuid: PROFILE.notifyUuid },
@@ -57,7 +57,7 @@ test.each([true, false])(
 );
 
 test('reports one close for a disconnection and its monitor error', async () => {
-  const { connect, monitor, emitDisconnection, listener } = setUp();
+  const { connect, monitor, emitDisconnection, listener } = createHarness();
   await connect().opened;
   monitor.reject(createBleError(201));
   emitDisconnection();
@@ -66,14 +66,14 @@ test('reports one close for a disconnection and its monitor error', async () => 
 });
 
 test('ignores the disconnection of another peripheral', async () => {
-  const { connect, emitDisconnection, listener } = setUp();
+  const { connect, emitDisconnection, listener } = createHarness();
   await connect().opened;
   emitDisconnection('B');
   expect(listener.onClose).not.toHaveBeenCalled();
 });
 
 test('disconnects when the monitor fails, because no notification would follow', async () => {
-  const { native, connect, monitor, listener } = setUp();
+  const { native, connect, monitor, listener } = createHarness();
   await connect().opened;
   monitor.reject(createBleError(403));
   await flushMicrotasks();
@@ -82,7 +82,7 @@ test('disconnects when the monitor fails, because no notification would follow',
 });
 
 test('reports neither bytes nor a close after close', async () => {
-  const { connect, emitValue, emitDisconnection, listener } = setUp();
+  const { connect, emitValue, emitDisconnection, listener } = createHarness();
   const connection = connect();
   await connection.opened;
   const closed = connection.close();
@@ -94,7 +94,7 @@ test('reports neither bytes nor a close after close', async () => {
 });
 
 test('rejects a write after close', async () => {
-  const connection = setUp().connect();
+  const connection = createHarness().connect();
   await connection.opened;
   await connection.close();
   await expect(connection.write(Uint8Array.of(1))).rejects.toThrow(
@@ -103,21 +103,21 @@ test('rejects a write after close', async () => {
 });
 
 test('a failed attempt rejects and does not report a close', async () => {
-  const { native, connect, listener } = setUp();
+  const { native, connect, listener } = createHarness();
   native.connectToDevice.mockRejectedValue(createBleError(3));
   await expect(connect().opened).rejects.toMatchObject({ errorCode: 3 });
   expect(listener.onClose).not.toHaveBeenCalled();
 });
 
 test('disconnects from a peripheral that lacks the characteristics', async () => {
-  const { native, connect } = setUp();
+  const { native, connect } = createHarness();
   native.characteristicsForDevice.mockResolvedValue([]);
   await expect(connect().opened).rejects.toThrow('has no characteristic');
   expect(native.cancelDeviceConnection).toHaveBeenCalledWith('A');
 });
 
 test('rejects when the peripheral disconnects during a discovery that never ends', async () => {
-  const { native, connect, emitDisconnection } = setUp('ios');
+  const { native, connect, emitDisconnection } = createHarness('ios');
   native.discoverAllServicesAndCharacteristicsForDevice.mockReturnValue(
     new Promise(() => {}),
   );
@@ -128,7 +128,7 @@ test('rejects when the peripheral disconnects during a discovery that never ends
 });
 
 test('close rejects an attempt that stays pending', async () => {
-  const { native, connect } = setUp('ios');
+  const { native, connect } = createHarness('ios');
   native.connectToDevice.mockReturnValue(new Promise(() => {}));
   const connection = connect();
   void connection.close();
@@ -136,7 +136,7 @@ test('close rejects an attempt that stays pending', async () => {
 });
 
 test('cancels a connection whose request was sent after close', async () => {
-  const { native, connect } = setUp();
+  const { native, connect } = createHarness();
   const connection = connect();
   void connection.close();
   await expect(connection.opened).rejects.toThrow('was closed');

@@ -6,7 +6,7 @@ const CONNECTION = { localAddress: '0.0.0.0', remoteAddress: '192.0.2.20' };
 const BYTES = Uint8Array.of(1, 2, 255);
 
 /** The library's JavaScript runs against a module that throws for an unknown id, as Android's does. */
-function setUp() {
+function createHarness() {
   const openIds = new Set();
   const assertOpen = id => {
     if (!openIds.has(id)) {
@@ -34,7 +34,7 @@ function setUp() {
 }
 
 async function startServer(onSocket = () => {}) {
-  const context = setUp();
+  const context = createHarness();
   const result = context.tcp.listen(8765, onSocket);
   const [[serverId]] = context.native.listen.mock.calls;
   context.openIds.add(serverId);
@@ -57,7 +57,7 @@ async function acceptSocket() {
 }
 
 function startConnection() {
-  const context = setUp();
+  const context = createHarness();
   const onConnect = jest.fn();
   const onClose = jest.fn();
   const socket = context.tcp.connect('192.0.2.30', 4000, onConnect);
@@ -76,7 +76,7 @@ describe('a server', () => {
     ['Address already in use', 'portInUse'],
     ['Permission denied', 'failed'],
   ])('reports "%s" as %s', async (error, status) => {
-    const { native, emit, tcp } = setUp();
+    const { native, emit, tcp } = createHarness();
     const result = tcp.listen(8765, () => {});
     emit('error', { id: native.listen.mock.calls[0][0], error });
     expect(await result).toEqual({ status });

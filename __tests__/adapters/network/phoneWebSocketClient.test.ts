@@ -1,6 +1,6 @@
 import { phoneWebSocketClient } from '../../../src/adapters/network/phoneWebSocketClient';
 
-function setUp() {
+function createHarness() {
   // As on Android, `close` has no effect before the socket is open.
   const socket = {
     state: 'connecting',
@@ -20,20 +20,20 @@ function setUp() {
 }
 
 test('delivers text and drops binary messages', () => {
-  const { socket, listener } = setUp();
+  const { socket, listener } = createHarness();
   socket.onmessage({ data: new ArrayBuffer(4) });
   socket.onmessage({ data: 'hello' });
   expect(listener.onText.mock.calls).toEqual([['hello']]);
 });
 
 test('reports the close code', () => {
-  const { socket, listener } = setUp();
+  const { socket, listener } = createHarness();
   socket.onclose({ code: 1013 });
   expect(listener.onClose.mock.calls).toEqual([[1013]]);
 });
 
 test('reports nothing after close', () => {
-  const { socket, listener, connection } = setUp();
+  const { socket, listener, connection } = createHarness();
   connection.close();
   socket.onmessage({ data: 'hello' });
   socket.onclose({ code: 1000 });
@@ -42,7 +42,7 @@ test('reports nothing after close', () => {
 });
 
 test('closes a socket that opens after close', () => {
-  const { socket, connection } = setUp();
+  const { socket, connection } = createHarness();
   connection.close();
   socket.state = 'open';
   socket.onopen();

@@ -8,7 +8,7 @@ const SERVICE_TASK = 'app.notifee.foreground-service-headless-task';
 const RUNNER_COMPLETION_DELAY_MS = 200;
 
 /** Models notifee's service: the completion of a runner arrives late, and ends whichever start is current. */
-function setUp({ startDelayMs = 100 } = {}) {
+function createHarness({ startDelayMs = 100 } = {}) {
   const { native, headlessTasks } = loadNotifee('android');
   const clock = new VirtualClock();
   const phone = {
@@ -71,7 +71,7 @@ const STOPPED = {
 };
 
 test('starts the service and takes the wake lock', async () => {
-  const { phone, execution, settleCalls } = setUp();
+  const { phone, execution, settleCalls } = createHarness();
   expect(await settleCalls(execution.startService(STATUS))).toEqual([
     'fulfilled',
   ]);
@@ -79,7 +79,7 @@ test('starts the service and takes the wake lock', async () => {
 });
 
 test('requests the connectedDevice type, which has no time limit', async () => {
-  const { native, execution, settleCalls } = setUp();
+  const { native, execution, settleCalls } = createHarness();
   await settleCalls(execution.startService(STATUS));
   expect(native.displayNotification.mock.lastCall[0].android).toMatchObject({
     asForegroundService: true,
@@ -88,7 +88,7 @@ test('requests the connectedDevice type, which has no time limit', async () => {
 });
 
 test('updates the status of a running service', async () => {
-  const { native, phone, execution, settleCalls } = setUp();
+  const { native, phone, execution, settleCalls } = createHarness();
   await settleCalls(
     execution.startService(STATUS),
     execution.startService({ ...STATUS, body: '1 lost' }),
@@ -98,7 +98,7 @@ test('updates the status of a running service', async () => {
 });
 
 test('a failed update is not a failed start', async () => {
-  const { native, execution, settleCalls } = setUp();
+  const { native, execution, settleCalls } = createHarness();
   await settleCalls(execution.startService(STATUS));
   native.displayNotification.mockRejectedValue(new Error('refused'));
   expect(await settleCalls(execution.startService(STATUS))).toEqual([
@@ -107,20 +107,20 @@ test('a failed update is not a failed start', async () => {
 });
 
 test('a stop ends the service, the runner and the wake lock', async () => {
-  const { native, phone, execution, settleCalls } = setUp();
+  const { native, phone, execution, settleCalls } = createHarness();
   await settleCalls(execution.startService(STATUS), execution.stopService());
   expect(native.stopForegroundService).toHaveBeenCalledTimes(1);
   expect(phone).toEqual(STOPPED);
 });
 
 test('does not stop a service that never started', async () => {
-  const { native, execution } = setUp();
+  const { native, execution } = createHarness();
   await execution.stopService();
   expect(native.stopForegroundService).not.toHaveBeenCalled();
 });
 
 test('the late completion of a stopped runner does not end a newer start', async () => {
-  const { phone, execution, settleCalls } = setUp();
+  const { phone, execution, settleCalls } = createHarness();
   await settleCalls(
     execution.startService(STATUS),
     execution.stopService(),
@@ -130,7 +130,9 @@ test('the late completion of a stopped runner does not end a newer start', async
 });
 
 test('rejects when the library reports success but never calls the runner', async () => {
-  const { phone, execution, settleCalls } = setUp({ startDelayMs: Infinity });
+  const { phone, execution, settleCalls } = createHarness({
+    startDelayMs: Infinity,
+  });
   expect(await settleCalls(execution.startService(STATUS))).toEqual([
     'rejected',
   ]);
@@ -138,7 +140,7 @@ test('rejects when the library reports success but never calls the runner', asyn
 });
 
 test('stops a service that starts after the timeout', async () => {
-  const { native, phone, execution, settleCalls } = setUp({
+  const { native, phone, execution, settleCalls } = createHarness({
     startDelayMs: 6000,
   });
   await settleCalls(execution.startService(STATUS));

@@ -9,7 +9,7 @@ const NOTIFICATION = {
   sound: 'siren',
 };
 
-function setUp(platform, apiLevel) {
+function createHarness(platform, apiLevel) {
   const { native } = loadNotifee(platform, apiLevel);
   const { NotifeeNotifier } = loadAdapter('notifications/NotifeeNotifier');
   const storage = new FakeStorage();
@@ -22,7 +22,7 @@ function setUp(platform, apiLevel) {
 }
 
 test('on iOS, posts a time-sensitive notification with its sound file', async () => {
-  const { native, notifier } = setUp('ios');
+  const { native, notifier } = createHarness('ios');
   expect(await notifier.notify(NOTIFICATION)).toBe('posted');
   expect(native.displayNotification.mock.lastCall[0].ios).toMatchObject({
     sound: 'siren.wav',
@@ -31,7 +31,7 @@ test('on iOS, posts a time-sensitive notification with its sound file', async ()
 });
 
 test('on Android, posts to a silent channel of high importance', async () => {
-  const { native, notifier } = setUp('android');
+  const { native, notifier } = createHarness('android');
   await notifier.notify(NOTIFICATION);
   const [channel] = native.createChannel.mock.lastCall;
   expect(channel).toMatchObject({
@@ -46,7 +46,7 @@ test('on Android, posts to a silent channel of high importance', async () => {
 });
 
 test('on Android, keeps markup in a device name as text', async () => {
-  const { native, notifier } = setUp('android');
+  const { native, notifier } = createHarness('android');
   await notifier.notify({ ...NOTIFICATION, title: 'A&B <top>' });
   expect(native.displayNotification.mock.lastCall[0].title).toBe(
     'A&amp;B &lt;top>',
@@ -56,7 +56,7 @@ test('on Android, keeps markup in a device name as text', async () => {
 test.each(['android', 'ios'])(
   'on %s, posts without a body or a sound',
   async platform => {
-    const { notifier } = setUp(platform);
+    const { notifier } = createHarness(platform);
     expect(await notifier.notify({ id: 'a', title: 'Lost', body: '' })).toBe(
       'posted',
     );
@@ -64,13 +64,13 @@ test.each(['android', 'ios'])(
 );
 
 test('reports a denial, which the library does not', async () => {
-  const { notifier, denyPermission } = setUp('ios');
+  const { notifier, denyPermission } = createHarness('ios');
   denyPermission();
   expect(await notifier.notify(NOTIFICATION)).toBe('denied');
 });
 
 test('treats a blocked alarm channel as denied', async () => {
-  const { native, notifier } = setUp('android');
+  const { native, notifier } = createHarness('android');
   native.isChannelBlocked.mockResolvedValue(true);
   expect(await notifier.getPermission()).toBe('denied');
 });
@@ -81,21 +81,21 @@ test.each([
 ])(
   'on API level %i, a missing permission before any request is %s',
   async (apiLevel, permission) => {
-    const { notifier, denyPermission } = setUp('android', apiLevel);
+    const { notifier, denyPermission } = createHarness('android', apiLevel);
     denyPermission();
     expect(await notifier.getPermission()).toBe(permission);
   },
 );
 
 test('on Android, a refused request is still denied after a restart', async () => {
-  const { notifier, createNotifier, denyPermission } = setUp('android');
+  const { notifier, createNotifier, denyPermission } = createHarness('android');
   denyPermission();
   await notifier.requestPermission();
   expect(await createNotifier().getPermission()).toBe('denied');
 });
 
 test('on iOS, schedules a notification after the delay', async () => {
-  const { native, notifier } = setUp('ios');
+  const { native, notifier } = createHarness('ios');
   const getNow = jest.spyOn(Date, 'now').mockReturnValue(1_000_000);
   await notifier.schedule(NOTIFICATION, 20_000);
   getNow.mockRestore();
@@ -105,7 +105,7 @@ test('on iOS, schedules a notification after the delay', async () => {
 });
 
 test('a cancel does not overtake the notification before it', async () => {
-  const { native, notifier } = setUp('ios');
+  const { native, notifier } = createHarness('ios');
   void notifier.notify(NOTIFICATION);
   await notifier.cancel(NOTIFICATION.id);
   expect(native.cancelNotification.mock.invocationCallOrder[0]).toBeGreaterThan(
@@ -114,7 +114,7 @@ test('a cancel does not overtake the notification before it', async () => {
 });
 
 test('a failed notification does not block the next', async () => {
-  const { native, notifier } = setUp('ios');
+  const { native, notifier } = createHarness('ios');
   native.displayNotification.mockRejectedValueOnce(new Error('unavailable'));
   await expect(notifier.notify(NOTIFICATION)).rejects.toThrow('unavailable');
   expect(await notifier.notify(NOTIFICATION)).toBe('posted');

@@ -11,7 +11,7 @@ const createChannel = () =>
   loadAdapter('watch/createWatchChannel').createWatchChannel();
 
 describe('on Android', () => {
-  function setUp() {
+  function createHarness() {
     loadReactNative('android');
     mockMissingModule('react-native-watch-connectivity');
     const native = mockTurboModule('@tautline/wear-messaging', {
@@ -31,7 +31,7 @@ describe('on Android', () => {
   ])(
     '%i connected nodes and %i with the app mean %s',
     async (connectedCount, appCount, availability) => {
-      const { native, channel } = setUp();
+      const { native, channel } = createHarness();
       native.countConnectedNodes.mockResolvedValue(connectedCount);
       native.countNodesWithApp.mockResolvedValue(appCount);
       expect(await channel.getAvailability()).toBe(availability);
@@ -39,19 +39,19 @@ describe('on Android', () => {
   );
 
   test('an unavailable Wearable API means not paired', async () => {
-    const { native, channel } = setUp();
+    const { native, channel } = createHarness();
     native.countNodesWithApp.mockRejectedValue(new Error('API_UNAVAILABLE'));
     expect(await channel.getAvailability()).toBe('notPaired');
   });
 
   test('sends the text unchanged', () => {
-    const { native, channel } = setUp();
+    const { native, channel } = createHarness();
     channel.sendMessage('{"a":1}');
     expect(native.sendMessage).toHaveBeenCalledWith('{"a":1}');
   });
 
   test('starts listening when it gets a listener', () => {
-    const { native, channel } = setUp();
+    const { native, channel } = createHarness();
     const listener = jest.fn();
     native.startListening.mockImplementation(() => native.onMessage.emit('{}'));
     channel.onMessage(listener);
@@ -60,7 +60,7 @@ describe('on Android', () => {
 });
 
 describe('on iOS', () => {
-  function setUp() {
+  function createHarness() {
     loadReactNative('ios');
     mockMissingModule('@tautline/wear-messaging');
     const library = {
@@ -80,7 +80,7 @@ describe('on iOS', () => {
   ])(
     'paired %s and installed %s mean %s',
     async (isPaired, isInstalled, availability) => {
-      const { library, channel } = setUp();
+      const { library, channel } = createHarness();
       library.getIsPaired.mockResolvedValue(isPaired);
       library.getIsWatchAppInstalled.mockResolvedValue(isInstalled);
       expect(await channel.getAvailability()).toBe(availability);
@@ -88,7 +88,7 @@ describe('on iOS', () => {
   );
 
   test('sends the text in the json field', () => {
-    const { library, channel } = setUp();
+    const { library, channel } = createHarness();
     channel.sendMessage('{"a":null}');
     expect(library.sendMessage.mock.lastCall[0]).toEqual({
       json: '{"a":null}',
@@ -96,7 +96,7 @@ describe('on iOS', () => {
   });
 
   test('drops a message without text in the json field', () => {
-    const { library, channel } = setUp();
+    const { library, channel } = createHarness();
     const listener = jest.fn();
     channel.onMessage(listener);
     const [, handleMessage] = library.watchEvents.addListener.mock.lastCall;

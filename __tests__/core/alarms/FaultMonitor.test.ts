@@ -87,7 +87,7 @@ describe('lost signal', () => {
   });
 });
 
-test('a battery alerts at 10 %, and not again while it wavers', () => {
+test('a battery alerts at 10 %, and not again while its reading fluctuates', () => {
   const { alerts, holdForce, listTitles } = createWatchedHarness();
   holdForce('north', 1, 500, 11);
   expect(listTitles()).toEqual([]);

@@ -20,7 +20,7 @@ async function createTotalHarness(deviceSlots: Slot[] = [1, 2]) {
   return { ...harness, calculationId };
 }
 
-test('four legs at 11 kN trip a 40 kN total and none of their 12 kN limits', async () => {
+test('four legs at 11 kN trigger a 40 kN total and none of their 12 kN limits', async () => {
   const { alarms, connectDevices, sendForce, shownToasts } =
     await createTotalHarness([1, 2, 3, 4]);
   const legIds = ['north', 'east', 'south', 'west'];
@@ -35,8 +35,8 @@ test('four legs at 11 kN trip a 40 kN total and none of their 12 kN limits', asy
 });
 
 test.each([
-  ['a shock on both legs at once trips the total', [1, 30, 1, 1], 1],
-  ['shocks at different times do not trip it', [1, 1, 1, 30], 0],
+  ['a shock on both legs at once triggers the total', [1, 30, 1, 1], 1],
+  ['shocks at different times do not trigger it', [1, 1, 1, 30], 0],
 ])('with frames in batches, %s', async (_name, eastForcesKn, expectedCount) => {
   const { clock, sendForce, countTriggers } = await createTotalHarness();
   clock.advance(100);

@@ -79,7 +79,7 @@ test('a manual disconnect stops the stream and closes the socket', async () => {
   expect(cell.host.listSockets()).toEqual([]);
 });
 
-test('remembers added cells once each, and forgets removed ones', async () => {
+test('stores each added cell once, and deletes a removed one', async () => {
   const context = createTestRuntime();
   const { wifiLink } = context.runtime;
   wifiLink.addCell('192.0.2.50', 23);

@@ -119,11 +119,11 @@ describe('findMarkerAt', () => {
     labelSizes: { first: labelSize, second: labelSize },
   });
 
-  test('finds the nearest dot in reach', () => {
+  test('finds the nearest dot within the touch radius', () => {
     expect(findMarkerAt(createScene(), { x: 152, y: 210 })).toBe('first');
   });
 
-  test('finds nothing out of reach', () => {
+  test('finds nothing outside the touch radius', () => {
     expect(findMarkerAt(createScene(), { x: 150, y: 230 })).toBeNull();
   });
 

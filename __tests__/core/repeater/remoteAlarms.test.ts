@@ -102,14 +102,14 @@ test('an alarm during a dropout sounds after the reconnection', async () => {
   expect(listSounds()).toEqual(['fault', 'horn']);
 });
 
-test('a receiver that joins hears an ongoing alarm', async () => {
+test('a receiver that joins signals an ongoing alarm', async () => {
   addRule();
   sendForce(cell, 4);
   clock.advance(1000);
   expect(listSounds(await startReceiver(sender))).toEqual(['horn']);
 });
 
-test('a receiver that joins does not hear a past alarm', async () => {
+test('a receiver that joins does not signal a past alarm', async () => {
   addRule();
   sendPulse();
   clock.advance(1000);

@@ -141,7 +141,7 @@ describe('messages', () => {
     expect(slots.toSorted().join('')).toBe('11111222223333344444');
   });
 
-  test('sends at most 20 messages in any second, also when ticks bunch up', async () => {
+  test('sends at most 20 messages in any second, also when ticks arrive in a burst', async () => {
     const { runtime, clock, messages } = await recordStream(1, 2, 3, 4);
     for (let step = 0; step < 300; step++) {
       clock.advance(10);

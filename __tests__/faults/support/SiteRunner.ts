@@ -12,7 +12,7 @@ import {
   findWrongTriggerCounts,
 } from './siteChecks';
 
-/** Long enough for the receiver to give up, and for the sender to drop it. */
+/** Long enough for the receiver to time out, and for the sender to drop it. */
 const SUSPENSION_FACTOR = 3;
 const OBSERVER_LAG_MS = 1000;
 

@@ -39,7 +39,10 @@ export function usePhotoChooser(
   };
 
   const retry = { label: t('common.tryAgain'), run: open };
-  const remedies: Record<PhotoProblem, { label: string; run(): unknown }> = {
+  const recoveryActions: Record<
+    PhotoProblem,
+    { label: string; run(): unknown }
+  > = {
     denied: {
       label: t('plans.photo.openSettings'),
       run: () => services.systemSettings.openAppSettings(),
@@ -76,10 +79,10 @@ export function usePhotoChooser(
           isVisible
           title={t(`plans.photo.${problem}.title`)}
           message={t(`plans.photo.${problem}.message`)}
-          confirmLabel={remedies[problem].label}
+          confirmLabel={recoveryActions[problem].label}
           onConfirm={() => {
             setProblem(null);
-            remedies[problem].run();
+            recoveryActions[problem].run();
           }}
           onCancel={() => setProblem(null)}
         />

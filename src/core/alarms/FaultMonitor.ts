@@ -36,7 +36,7 @@ interface Dependencies extends TargetSources {
 }
 
 /**
- * Alerts when an enabled rule or an active log cannot do its job. It compares
+ * Alerts when an enabled rule or an active log is affected by a fault. It compares
  * conditions, not events, so a rule added to a lost device alerts too.
  */
 export class FaultMonitor {
@@ -153,7 +153,7 @@ export class FaultMonitor {
       .map(([targetId]) => ({ kind: 'calculationUnavailable', targetId }));
   }
 
-  /** False while no input is in use, as between jobs, and while all inputs are on their way. */
+  /** False while no input is in use, as between jobs, and while an input is connecting and none is lost. */
   private isResultExpected({ deviceSlots }: Calculation): boolean {
     const states = this.dependencies.devices
       .listDevices()

@@ -207,18 +207,18 @@ function checkRules(
   devices: readonly Device[],
   rules: readonly AlarmRule[],
 ): ReadinessCheck {
-  const unwatched = devices.filter(
+  const devicesWithoutRules = devices.filter(
     ({ id }) => listEnabledRules(rules, id).length === 0,
   );
-  if (unwatched.length === 0) {
+  if (devicesWithoutRules.length === 0) {
     return createPassedCheck('rules');
   }
   return {
     title: translate('alarms.readiness.rules.title'),
     detail: translate('alarms.readiness.rules.problem', {
-      names: joinNames(unwatched),
+      names: joinNames(devicesWithoutRules),
     }),
-    fix: { type: 'addAlarm', targetId: unwatched[0].id },
+    fix: { type: 'addAlarm', targetId: devicesWithoutRules[0].id },
   };
 }
 

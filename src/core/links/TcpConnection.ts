@@ -6,7 +6,7 @@ import {
 import { encodeCommand } from './lineScale/protocol';
 
 /**
- * TCP takes minutes to give up an unanswered attempt or a half-open connection.
+ * TCP takes minutes to time out an unanswered attempt or a half-open connection.
  * This is under the 5 s retry interval, so that each retry replaces such a socket.
  */
 const REOPEN_AFTER_SILENCE_MS = 4000;

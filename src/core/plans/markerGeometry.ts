@@ -66,7 +66,7 @@ export function getLabelRectangle(
   };
 }
 
-/** Returns the point id of the top label under `touch`, or else of the nearest dot in reach. */
+/** Returns the point id of the top label under `touch`, or else of the nearest dot within DOT_TOUCH_RADIUS. */
 export function findMarkerAt(
   { frame, photoRectangle, placements, labelSizes }: MarkerScene,
   touch: Position,

@@ -36,7 +36,7 @@ function getAlertId({ key, startedAt }: Alert): string {
   return `${key}@${startedAt}`;
 }
 
-export function getAlertKey(alertId: string): string {
+export function parseAlertKey(alertId: string): string {
   return alertId.slice(0, alertId.lastIndexOf('@'));
 }
 

@@ -7,7 +7,7 @@ import {
   mergeRuleSettings,
 } from '../alarms/ruleSettings';
 import { convertToKn } from '../units/force';
-import { getAlertKey, type WatchDependencies } from './createSnapshot';
+import { parseAlertKey, type WatchDependencies } from './createSnapshot';
 
 /** User-visible text, or null when the action was carried out. */
 export type RefusalReason = string | null;
@@ -91,7 +91,7 @@ function acknowledgeAlert(
   { alerts }: WatchDependencies,
   alertId: string,
 ): RefusalReason {
-  const key = getAlertKey(alertId);
+  const key = parseAlertKey(alertId);
   if (alerts.store.getState().alerts.some(alert => alert.key === key)) {
     alerts.acknowledge(key);
   }

@@ -33,10 +33,10 @@ function AlertList({ alerts }: { alerts: readonly Alert[] }): ReactElement {
   const runtime = useRuntime();
   const unit = useSetting('unit');
   const { height } = useWindowDimensions();
-  const isCramped =
+  const isHeightLimited =
     useIsKeyboardVisible() || height < MIN_HEIGHT_FOR_TWO_BANNERS;
   const [isExpanded, setIsExpanded] = useState(false);
-  const collapsedCount = !isCramped && alerts.length === 2 ? 2 : 1;
+  const collapsedCount = !isHeightLimited && alerts.length === 2 ? 2 : 1;
   useAnnouncementOnReturn();
   return (
     <View testID="alarm-banner" style={styles.list}>

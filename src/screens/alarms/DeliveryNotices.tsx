@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { Notice } from '../../components/Notice';
 import { useRuntime } from '../../hooks/useRuntime';
 
-/** Warns when an alarm would not reach a phone in a pocket. */
+/** Warns when an alarm could not be signaled in the background. */
 export function DeliveryNotices(): ReactElement {
   const { t } = useTranslation();
   const { alarms, foregroundService, notificationAccess } = useRuntime();

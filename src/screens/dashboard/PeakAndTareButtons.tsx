@@ -27,7 +27,7 @@ export function PeakAndTareButtons({
       ? 'noCurrentValue'
       : null;
 
-  const tare = (): void => {
+  const tareDevice = (): void => {
     const result = devices.tare(device.id);
     if (result !== 'changed') {
       toasts.emit({
@@ -58,7 +58,7 @@ export function PeakAndTareButtons({
           variant="secondary"
           size={size}
           isDisabled={refusal !== null}
-          onPress={tare}
+          onPress={tareDevice}
         />
       </ButtonRow>
     </View>

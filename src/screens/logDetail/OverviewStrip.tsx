@@ -39,21 +39,21 @@ type DragTarget = keyof TimeRange | 'selection' | 'outside';
 const LEFT_MARGIN = 18;
 const HANDLE_WIDTH = 10;
 /** How far from its edge of the selection a touch still takes a handle. */
-const HANDLE_REACH = 30;
-const MIN_SELECTION_REACH = 12;
+const HANDLE_HIT_RADIUS = 30;
+const MIN_SELECTION_HIT_RADIUS = 12;
 
 /** The middle of the selection moves it, however narrow it is. */
 function getDragTarget(x: number, left: number, right: number): DragTarget {
   const halfWidth = (right - left) / 2;
   const offset = x - (left + halfWidth);
-  const selectionReach = Math.max(
-    MIN_SELECTION_REACH,
-    halfWidth - HANDLE_REACH,
+  const selectionHitRadius = Math.max(
+    MIN_SELECTION_HIT_RADIUS,
+    halfWidth - HANDLE_HIT_RADIUS,
   );
-  if (Math.abs(offset) <= selectionReach) {
+  if (Math.abs(offset) <= selectionHitRadius) {
     return 'selection';
   }
-  if (Math.abs(offset) > halfWidth + HANDLE_REACH) {
+  if (Math.abs(offset) > halfWidth + HANDLE_HIT_RADIUS) {
     return 'outside';
   }
   return offset < 0 ? 'startMs' : 'endMs';
@@ -79,7 +79,7 @@ export function OverviewStrip({
 
   const centerOnTouch = (x: number): void =>
     view.centerOn(getTimeAt(bounds, (x - HANDLE_WIDTH) / trackWidth));
-  const drag = (x: number): void => {
+  const dragSelection = (x: number): void => {
     const { target, viewport: start } = dragRef.current;
     const offsetMs = (x - dragRef.current.x) * msPerPoint;
     if (target === 'outside') {
@@ -99,7 +99,7 @@ export function OverviewStrip({
     onBegin: ({ x }) => {
       dragRef.current = { x, target: getDragTarget(x, left, right), viewport };
     },
-    onUpdate: ({ x }) => drag(x),
+    onUpdate: ({ x }) => dragSelection(x),
   });
   const tap = useTapGesture({
     runOnJS: true,

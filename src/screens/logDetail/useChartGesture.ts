@@ -28,19 +28,19 @@ export function useChartGesture(
   view: ChartView,
   plot: Rectangle,
 ): ComposedGesture {
-  const grabRef = useRef({ anchorMs: 0, durationMs: 1 });
+  const anchorRef = useRef({ anchorMs: 0, durationMs: 1 });
   const getRatio = (x: number): number => (x - plot.x) / plot.width;
 
-  const grabTime = (x: number): void => {
+  const setAnchor = (x: number): void => {
     const viewport = view.getViewport();
-    grabRef.current = {
+    anchorRef.current = {
       anchorMs: getTimeAt(viewport, getRatio(x)),
       durationMs: getDurationMs(viewport),
     };
   };
-  /** Keeps the grabbed time under `x`. */
-  const dragTime = (x: number, scale: number): void => {
-    const { anchorMs, durationMs } = grabRef.current;
+  /** Keeps the anchor's time under `x`. */
+  const moveAnchor = (x: number, scale: number): void => {
+    const { anchorMs, durationMs } = anchorRef.current;
     view.setViewport(
       createViewport(anchorMs, getRatio(x), durationMs / scale, view.limits),
     );
@@ -51,11 +51,11 @@ export function useChartGesture(
   const pinch = usePinchGesture({
     testID: 'chart-pinch',
     runOnJS: true,
-    onActivate: ({ focalX }) => grabTime(focalX),
+    onActivate: ({ focalX }) => setAnchor(focalX),
     onUpdate: ({ focalX, scale, numberOfPointers }) => {
       // The focal point jumps to the remaining finger when the other lifts.
       if (numberOfPointers > 1) {
-        dragTime(focalX, scale);
+        moveAnchor(focalX, scale);
       }
     },
   });
@@ -67,10 +67,10 @@ export function useChartGesture(
     testID: 'chart-pan',
     // The back swipe starts over the force labels.
     hitSlop: { left: -plot.x },
-    onActivate: ({ x }) => grabTime(x),
+    onActivate: ({ x }) => setAnchor(x),
     onUpdate: ({ x, numberOfPointers }) => {
       if (numberOfPointers === 1) {
-        dragTime(x, 1);
+        moveAnchor(x, 1);
       }
     },
   });

@@ -5,7 +5,7 @@ import type { TimeRange } from '../../types/analysis';
 
 const DEBOUNCE_MS = 150;
 
-/** The chart's viewport once it has come to rest, or null for the whole log. */
+/** The chart's viewport, debounced by DEBOUNCE_MS, or null for the whole log. */
 export function useSelectedRange(store: ChartViewStore): TimeRange | null {
   const { scheduler } = useRuntime();
   const [range, setRange] = useState(store.getState().viewport);

@@ -24,10 +24,10 @@ import type { PointActions } from './usePointActions';
 const DRAG_DISTANCE = 8;
 const LONG_PRESS_MS = 600;
 
-interface Grab {
+interface DragStart {
   /** The photo position under the finger at the start. */
   anchor: Position;
-  /** The grabbed point at the start. Null when the photo itself is dragged. */
+  /** The dragged point at the start. Null when the photo itself is dragged. */
   point: (Position & { id: string }) | null;
 }
 
@@ -36,7 +36,7 @@ export function useCanvasGesture(
   { layout, viewport, photoRectangle, placements, labelSizes }: Canvas,
   { addPoint, selectPoint, movePoint, deletePoint }: PointActions,
 ): ComposedGesture {
-  const grab = useSharedValue<Grab | null>(null);
+  const dragStart = useSharedValue<DragStart | null>(null);
   const pinchStart = useSharedValue({ anchor: { x: 0, y: 0 }, zoom: 1 });
 
   const findPointId = (touch: Position): string | null => {
@@ -56,11 +56,11 @@ export function useCanvasGesture(
   };
   const cancelDrag = (): void => {
     'worklet';
-    const point = grab.get()?.point;
+    const point = dragStart.get()?.point;
     if (point) {
       placeMarker(point.id, point);
     }
-    grab.set(null);
+    dragStart.set(null);
   };
 
   const pan = usePanGesture({
@@ -69,13 +69,13 @@ export function useCanvasGesture(
     maxPointers: 1,
     onBegin: touch => {
       const id = findPointId(touch);
-      grab.set({
+      dragStart.set({
         anchor: convertToPhoto(photoRectangle.get(), touch),
         point: id === null ? null : { ...placements.get()[id], id },
       });
     },
     onUpdate: touch => {
-      const { anchor, point } = grab.get() ?? {};
+      const { anchor, point } = dragStart.get() ?? {};
       if (anchor && point) {
         const { x, y } = convertToPhoto(photoRectangle.get(), touch);
         const position = {
@@ -89,7 +89,7 @@ export function useCanvasGesture(
       }
     },
     onDeactivate: ({ canceled }) => {
-      const point = grab.get()?.point;
+      const point = dragStart.get()?.point;
       if (canceled) {
         cancelDrag();
       } else if (point) {
@@ -97,7 +97,7 @@ export function useCanvasGesture(
         scheduleOnRN(movePoint, point.id, { x, y });
       }
     },
-    onFinalize: () => grab.set(null),
+    onFinalize: () => dragStart.set(null),
   });
 
   const pinch = usePinchGesture({

@@ -48,7 +48,7 @@ async function openClient() {
 const createClientFrame = (opcode, byteCount = 0) =>
   encodeFrame(opcode, Buffer.alloc(byteCount), MASK_KEY);
 
-test('drops a handshake that trickles past its timeout', async () => {
+test('drops a slow handshake that exceeds its timeout', async () => {
   const socket = await openSocket();
   clock.advance(limits.HANDSHAKE_TIMEOUT_MS - 100);
   socket.write(Buffer.from('GET'));

@@ -17,7 +17,7 @@ export interface DriverOptions {
 }
 
 /**
- * Speaks to one cell over any byte stream. It repeats the start command while
+ * Runs the protocol of one cell over any byte stream. It repeats the start command while
  * the cell is silent, and the rate command while frames report another rate.
  */
 export class LineScaleDriver {

@@ -42,7 +42,7 @@ export class RemoteTargets {
   /** Ignores a new device while MAX_REMOTE_DEVICE_COUNT others are still reporting. */
   updateDevice(message: DeviceMessage, sentAtMs: number): void {
     const previous = this.devices.get(message.deviceId);
-    if (!previous && !this.makeRoom(sentAtMs)) {
+    if (!previous && !this.ensureCapacity(sentAtMs)) {
       return;
     }
     const measuredAtMs = sentAtMs - message.ageMs;
@@ -104,8 +104,8 @@ export class RemoteTargets {
     });
   }
 
-  /** A sender without `targets` messages never removes a device, so a lost one gives way. */
-  private makeRoom(nowMs: number): boolean {
+  /** A sender without `targets` messages never removes a device, so a lost one is evicted. Returns false when none is lost. */
+  private ensureCapacity(nowMs: number): boolean {
     if (this.devices.size < MAX_REMOTE_DEVICE_COUNT) {
       return true;
     }

@@ -9,7 +9,7 @@ import { formatTargetLabel } from '../../alarms/alarmText';
 import type { AlertRequest } from '../../alarms/AlertRequest';
 import { getRemoteName } from './RemoteTargets';
 
-/** Something on the sender that the receiver's user must hear about. */
+/** A trigger, overload or signal loss on the sender, which raises an alert on the receiver. */
 export interface RemoteCondition {
   /** Its `key` need only be unique within the target. */
   request: AlertRequest;

@@ -7,8 +7,8 @@ const HELLO_FRAME = encodeJsonFrame({ type: 'hello' });
 
 /** Sends each client at most one message a tick. All clients share one schedule, so a message is encoded once. */
 export class Broadcaster {
-  private readonly greetedClients = new WeakSet<ServerConnection>();
-  /** The times of the latest sends, oldest first. Ticks can bunch up, so they do not bound the rate. */
+  private readonly initializedClients = new WeakSet<ServerConnection>();
+  /** The times of the latest sends, oldest first. Ticks can arrive in a burst, so they do not bound the rate. */
   private readonly sendTimesMs: number[] = Array(MAX_MESSAGES_PER_SECOND).fill(
     -Infinity,
   );
@@ -20,7 +20,7 @@ export class Broadcaster {
       return;
     }
     const newClients = clients.filter(
-      client => !this.greetedClients.has(client),
+      client => !this.initializedClients.has(client),
     );
     const scheduled = this.schedule.takeMessage(nowMs);
     if (scheduled) {
@@ -30,12 +30,12 @@ export class Broadcaster {
         sentAtMs: Math.round(nowMs),
       });
       clients
-        .filter(client => this.greetedClients.has(client))
+        .filter(client => this.initializedClients.has(client))
         .filter(client => isUrgent || !client.isCongested())
         .forEach(client => client.sendFrame(frame));
     }
     for (const client of newClients) {
-      this.greetedClients.add(client);
+      this.initializedClients.add(client);
       client.sendFrame(HELLO_FRAME);
       this.schedule.resendEverything();
     }

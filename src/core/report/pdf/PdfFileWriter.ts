@@ -38,48 +38,50 @@ export class PdfFileWriter extends PDFWriter {
     }
     const { header, xref, trailerDict, trailer, size } =
       await this.computeBufferSize();
-    await this.append(`${serialize(header)}\n\n`);
+    await this.appendBytes(`${serializePart(header)}\n\n`);
     for (const [ref, object] of objects) {
-      await this.append(`${ref.objectNumber} ${ref.generationNumber} obj\n`);
+      await this.appendBytes(
+        `${ref.objectNumber} ${ref.generationNumber} obj\n`,
+      );
       if (object instanceof PDFRawStream) {
         await this.appendStream(object);
       } else {
-        await this.append(serialize(object));
+        await this.appendBytes(serializePart(object));
       }
-      await this.append('\nendobj\n\n');
+      await this.appendBytes('\nendobj\n\n');
     }
-    await this.append(
-      `${serialize(xref)}\n${serialize(trailerDict)}\n\n${serialize(trailer)}`,
+    await this.appendBytes(
+      `${serializePart(xref)}\n${serializePart(trailerDict)}\n\n${serializePart(trailer)}`,
     );
-    await this.flush();
+    await this.flushBytes();
     await verifyByteLength(this.fileSystem, this.path, size);
   }
 
   /** A photo can have several megabytes. */
   private async appendStream({ dict, contents }: PDFRawStream): Promise<void> {
-    await this.append(`${serialize(dict)}\nstream\n`);
+    await this.appendBytes(`${serializePart(dict)}\nstream\n`);
     for (let start = 0; start < contents.length; start += BLOCK_BYTE_LENGTH) {
       const block = contents.subarray(start, start + BLOCK_BYTE_LENGTH);
-      await this.append(convertToBinaryString(block));
+      await this.appendBytes(convertToBinaryString(block));
     }
-    await this.append('\nendstream');
+    await this.appendBytes('\nendstream');
   }
 
-  private async append(bytes: BinaryString): Promise<void> {
+  private async appendBytes(bytes: BinaryString): Promise<void> {
     this.pendingBytes += bytes;
     if (this.pendingBytes.length >= BLOCK_BYTE_LENGTH) {
-      await this.flush();
+      await this.flushBytes();
     }
   }
 
-  private async flush(): Promise<void> {
+  private async flushBytes(): Promise<void> {
     await this.fileSystem.appendBytes(this.path, this.pendingBytes);
     this.pendingBytes = '';
     await this.yieldThread();
   }
 }
 
-function serialize(part: Serializable | undefined): BinaryString {
+function serializePart(part: Serializable | undefined): BinaryString {
   const bytes = new Uint8Array(part?.sizeInBytes() ?? 0);
   part?.copyBytesInto(bytes, 0);
   return convertToBinaryString(bytes);
