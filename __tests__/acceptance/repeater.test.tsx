@@ -1,11 +1,11 @@
 import { screen, within } from '@testing-library/react-native';
+import { saveSum } from '../support/calculations';
 import { startSteadySimulators } from '../support/cells';
 import { createTestRuntime, grantOptions } from '../support/createTestRuntime';
 import { press, renderApp, runInAct, typeText } from '../support/renderApp';
 import {
   connectRecorder,
   createNearbyPhone,
-  saveSum,
   startSender,
 } from '../support/repeater';
 

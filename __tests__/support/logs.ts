@@ -8,8 +8,14 @@ import {
 import { createSession } from '../../src/core/logs/sessions';
 import { appendSummaryRecords } from '../../src/core/logs/SummaryBuilder';
 import type { Slot } from '../../src/types/device';
+import type { PaidOption } from '../../src/types/entitlement';
 import type { StartLogOptions } from '../../src/types/log';
-import { createTestRuntime, type TestRuntime } from './createTestRuntime';
+import { startSteadySimulators } from './cells';
+import {
+  createTestRuntime,
+  grantOptions,
+  type TestRuntime,
+} from './createTestRuntime';
 
 /** The wall time at which a VirtualClock starts. */
 export const START_MS = Date.UTC(2027, 0, 10, 14);
@@ -28,6 +34,15 @@ export async function settleFileWork() {
   for (let round = 0; round < 30; round++) {
     await flushMicrotasks();
   }
+}
+
+/** A runtime with three steady simulators at 1, 2 and 3 kN. */
+export async function createRecorderHarness(...options: PaidOption[]) {
+  const app = createTestRuntime();
+  await grantOptions(app, ...options);
+  const ids = startSteadySimulators(app, 1, 2, 3);
+  const listSessions = () => app.runtime.logs.store.getState().sessions;
+  return { app, ids, listSessions, ...app.runtime };
 }
 
 /** Returns the session id, and throws when the start is refused. */

@@ -59,15 +59,3 @@ export async function connectRecorder(sender: TestRuntime) {
   await flushMicrotasks();
   return { messages, closeCodes, socket: host.listSockets()[0] };
 }
-
-export function saveSum({ runtime }: TestRuntime, changes = {}): string {
-  return runtime.calculations.saveCalculation({
-    name: 'Total',
-    op: 'sum',
-    deviceSlots: [1, 2],
-    anglesDeg: [0, 0],
-    unit: 'kN',
-    isPinned: true,
-    ...changes,
-  }).id;
-}

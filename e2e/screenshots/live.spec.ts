@@ -1,6 +1,13 @@
 import type { Page } from '@playwright/test';
 import { captureScreenshots } from '../support/captureScreenshots';
-import { expect, navigate, openTab, press, test } from '../support/preview';
+import {
+  expect,
+  navigate,
+  openTab,
+  press,
+  test,
+  waitForToasts,
+} from '../support/preview';
 import { VIEWPORTS } from '../support/previewConfig';
 
 const CELLS = [
@@ -39,10 +46,6 @@ async function updateCell(page: Page, id: string, fields: object) {
       ),
     { id, fields },
   );
-}
-
-async function waitForToasts(page: Page) {
-  await expect(page.getByTestId('toast')).toBeHidden({ timeout: 30_000 });
 }
 
 test('Live with simulators', async ({ page }) => {

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { captureScreenshots } from '../support/captureScreenshots';
 import { addPoint, openPlans, startPlan } from '../support/plans';
-import { expect, press, test } from '../support/preview';
+import { expect, press, test, waitForToasts } from '../support/preview';
 
 const CELLS = [
   { name: 'North leg', forceKn: 4.21 },
@@ -29,10 +29,6 @@ async function submitName(page: Page, name: string) {
 async function renamePoint(page: Page, name: string) {
   await press(page, /^Rename Point/);
   await submitName(page, name);
-}
-
-async function waitForToasts(page: Page) {
-  await expect(page.getByTestId('toast')).toBeHidden({ timeout: 30_000 });
 }
 
 test('a plan with live values, and the list', async ({ page }) => {

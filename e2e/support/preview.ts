@@ -52,3 +52,7 @@ export async function navigate<Route extends keyof StackParamList>(
     { name: name as string, params: params as object | undefined, pop: true },
   );
 }
+
+export async function waitForToasts(page: Page) {
+  await expect(page.getByTestId('toast')).toBeHidden({ timeout: 30_000 });
+}

@@ -2,35 +2,19 @@ import { encodeAscii } from '../../../dev/fakes/encodeFrame';
 import { FakeBluetoothCentral } from '../../../dev/fakes/FakeBluetoothCentral';
 import { flushMicrotasks, VirtualClock } from '../../../dev/fakes/VirtualClock';
 import { collectSamples, connectFakeCell } from '../../support/cells';
-import {
-  createTestRuntime,
-  restartRuntime,
-} from '../../support/createTestRuntime';
-
-const IDENTITY = { id: 'cell-1', name: 'LineScale 3', transport: 'ble' };
-
-function createContext(platform = 'android') {
-  const clock = new VirtualClock();
-  const bluetooth = new FakeBluetoothCentral(clock, platform);
-  const context = createTestRuntime({ clock, platform, bluetooth });
-  return {
-    ...context,
-    bluetooth,
-    getDeviceState: () => context.runtime.devices.getDevice(IDENTITY.id)?.state,
-    getBluetooth: () => context.runtime.bleLink.store.getState(),
-  };
-}
+import { createBleHarness, IDENTITY } from '../../support/createBleHarness';
+import { restartRuntime } from '../../support/createTestRuntime';
 
 describe('handshake', () => {
   test('starts the stream, then sets the rate once', async () => {
-    const context = createContext();
+    const context = createBleHarness();
     const cell = await connectFakeCell(context);
     await context.clock.advanceAsync(10_000);
     expect(cell.receivedCommands).toEqual(['A', 'F']);
   });
 
   test('repeats the start command every 1.5 s, and is not connected before a frame', async () => {
-    const { runtime, clock, bluetooth, getDeviceState } = createContext();
+    const { runtime, clock, bluetooth, getDeviceState } = createBleHarness();
     const { cell } = bluetooth.addCell(IDENTITY.id);
     cell.isMenuOpen = true;
     runtime.devices.connect(IDENTITY);
@@ -40,7 +24,7 @@ describe('handshake', () => {
   });
 
   test('restores 40 Hz when the rate is changed on the cell', async () => {
-    const context = createContext();
+    const context = createBleHarness();
     const cell = await connectFakeCell(context);
     cell.rateHz = 10;
     await context.clock.advanceAsync(2000);
@@ -48,7 +32,7 @@ describe('handshake', () => {
   });
 
   test('stops the stream before a manual disconnect', async () => {
-    const context = createContext();
+    const context = createBleHarness();
     const cell = await connectFakeCell(context);
     context.runtime.devices.disconnect(cell.id);
     await flushMicrotasks();
@@ -59,7 +43,7 @@ describe('handshake', () => {
   });
 
   test('a corrupt frame is counted and reaches no peak', async () => {
-    const context = createContext();
+    const context = createBleHarness();
     const cell = await connectFakeCell(context, { forceKn: 1 });
     cell.sendBytes(encodeAscii('R099.00N000.00RNF00\r'));
     expect(context.runtime.devices.getLiveValue(cell.id).peak).toBe(1);
@@ -69,7 +53,7 @@ describe('handshake', () => {
 
 describe.each(['android', 'ios'])('recovery on %s', platform => {
   test('reconnects a cell that returns to range', async () => {
-    const context = createContext(platform);
+    const context = createBleHarness(platform);
     const cell = await connectFakeCell(context);
     context.bluetooth.setInRange(cell.id, false);
     await context.clock.advanceAsync(30_000);
@@ -80,7 +64,7 @@ describe.each(['android', 'ios'])('recovery on %s', platform => {
   });
 
   test('reconnects as soon as Bluetooth is on again', async () => {
-    const context = createContext(platform);
+    const context = createBleHarness(platform);
     await connectFakeCell(context);
     context.bluetooth.setState('off');
     await context.clock.advanceAsync(4000);
@@ -90,7 +74,7 @@ describe.each(['android', 'ios'])('recovery on %s', platform => {
   });
 
   test('reports a silent cell, and resumes when its menu closes', async () => {
-    const context = createContext(platform);
+    const context = createBleHarness(platform);
     const cell = await connectFakeCell(context);
     cell.isMenuOpen = true;
     await context.clock.advanceAsync(4000);
@@ -101,7 +85,7 @@ describe.each(['android', 'ios'])('recovery on %s', platform => {
   });
 
   test('reopens a connection whose notifications have stopped', async () => {
-    const context = createContext(platform);
+    const context = createBleHarness(platform);
     const cell = await connectFakeCell(context);
     cell.attachClient(() => {});
     await context.clock.advanceAsync(8200);
@@ -110,7 +94,7 @@ describe.each(['android', 'ios'])('recovery on %s', platform => {
   });
 
   test('a connect right after a disconnect waits for the old connection', async () => {
-    const context = createContext(platform);
+    const context = createBleHarness(platform);
     await connectFakeCell(context);
     context.runtime.devices.disconnect(IDENTITY.id);
     context.runtime.devices.connect(IDENTITY);
@@ -119,7 +103,7 @@ describe.each(['android', 'ios'])('recovery on %s', platform => {
   });
 
   test('a manual disconnect cancels a pending attempt', async () => {
-    const context = createContext(platform);
+    const context = createBleHarness(platform);
     const cell = await connectFakeCell(context);
     context.bluetooth.setInRange(cell.id, false);
     await context.clock.advanceAsync(4000);
@@ -133,7 +117,7 @@ describe.each(['android', 'ios'])('recovery on %s', platform => {
   });
 
   test('reconnects at launch', async () => {
-    const context = createContext(platform);
+    const context = createBleHarness(platform);
     await connectFakeCell(context);
     const clock = new VirtualClock();
     const bluetooth = new FakeBluetoothCentral(clock, platform);
@@ -145,7 +129,7 @@ describe.each(['android', 'ios'])('recovery on %s', platform => {
 });
 
 test('on iOS a disconnect leaves an attempt pending before any tick', async () => {
-  const context = createContext('ios');
+  const context = createBleHarness('ios');
   const cell = await connectFakeCell(context);
   context.bluetooth.setInRange(cell.id, false);
   expect(
@@ -154,7 +138,7 @@ test('on iOS a disconnect leaves an attempt pending before any tick', async () =
 });
 
 test('on Android a retry that falls due during an attempt follows its timeout at once', async () => {
-  const { runtime, clock, bluetooth } = createContext();
+  const { runtime, clock, bluetooth } = createBleHarness();
   const peripheral = bluetooth.addCell(IDENTITY.id);
   peripheral.isInRange = false;
   runtime.devices.connect(IDENTITY);
@@ -163,7 +147,7 @@ test('on Android a retry that falls due during an attempt follows its timeout at
 });
 
 test('only a disconnect that the user did not ask for is reported', async () => {
-  const context = createContext();
+  const context = createBleHarness();
   const [first, second] = [
     await connectFakeCell(context),
     await connectFakeCell(context),
@@ -177,7 +161,7 @@ test('only a disconnect that the user did not ask for is reported', async () => 
 });
 
 test('turning Bluetooth off reports each disconnect once', async () => {
-  const context = createContext();
+  const context = createBleHarness();
   const cell = await connectFakeCell(context);
   const listener = jest.fn();
   context.runtime.bleLink.unexpectedDisconnects.subscribe(listener);
@@ -187,7 +171,7 @@ test('turning Bluetooth off reports each disconnect once', async () => {
 });
 
 test('bytes from a replaced connection are ignored', async () => {
-  const context = createContext();
+  const context = createBleHarness();
   const connect = jest.spyOn(context.bluetooth, 'connect');
   await connectFakeCell(context, { isManual: true });
   context.runtime.devices.disconnect(IDENTITY.id);
@@ -197,73 +181,4 @@ test('bytes from a replaced connection are ignored', async () => {
   const [, , replacedListener] = connect.mock.calls[0];
   replacedListener.onBytes(encodeAscii('R000.63Z-32.84RNS10\r'));
   expect(samples).toEqual([]);
-});
-
-describe.each(['android', 'ios'])('scanning on %s', platform => {
-  test('a fresh install shows no prompt before the first scan', async () => {
-    const { runtime, services, clock, bluetooth } = createContext(platform);
-    runtime.bleLink.scanIfPermitted();
-    services.appLifecycle.setForeground(false);
-    services.appLifecycle.setForeground(true);
-    await clock.advanceAsync(1000);
-    expect(bluetooth.hasShownPrompt).toBe(false);
-  });
-
-  test('lists cells and updates their signal strength', async () => {
-    const { runtime, clock, bluetooth, getBluetooth } = createContext(platform);
-    const peripheral = bluetooth.addCell(IDENTITY.id);
-    runtime.bleLink.scan();
-    await flushMicrotasks();
-    peripheral.rssiDbm = -85;
-    await clock.advanceAsync(1000);
-    expect(getBluetooth().nearbyCells).toEqual([{ ...IDENTITY, rssiDbm: -85 }]);
-  });
-
-  test('repeated scans stay within the limit on starts', async () => {
-    const { runtime, clock, getBluetooth } = createContext(platform);
-    for (let count = 0; count < 10; count++) {
-      runtime.bleLink.scan();
-      await clock.advanceAsync(1000);
-    }
-    expect(getBluetooth()).toMatchObject({
-      isScanning: true,
-      scanFailure: null,
-    });
-  });
-
-  test('a scan ends after 15 s and keeps its results', async () => {
-    const { runtime, clock, bluetooth, getBluetooth } = createContext(platform);
-    bluetooth.addCell(IDENTITY.id);
-    runtime.bleLink.scan();
-    await clock.advanceAsync(15_000);
-    expect(getBluetooth()).toMatchObject({
-      isScanning: false,
-      nearbyCells: [IDENTITY],
-    });
-  });
-
-  test('a scan ends when the app leaves the foreground', async () => {
-    const { runtime, services, getBluetooth } = createContext(platform);
-    runtime.bleLink.scan();
-    await flushMicrotasks();
-    services.appLifecycle.setForeground(false);
-    expect(getBluetooth().isScanning).toBe(false);
-  });
-
-  test('a denied scan starts once permission is granted in Settings', async () => {
-    const { runtime, services, bluetooth, getBluetooth } =
-      createContext(platform);
-    bluetooth.setPermissionGranted(false);
-    runtime.bleLink.scan();
-    await flushMicrotasks();
-    expect(getBluetooth()).toMatchObject({
-      state: 'unauthorized',
-      isScanning: false,
-    });
-    services.appLifecycle.setForeground(false);
-    bluetooth.setPermissionGranted(true);
-    services.appLifecycle.setForeground(true);
-    await flushMicrotasks();
-    expect(getBluetooth()).toMatchObject({ state: 'on', isScanning: true });
-  });
 });

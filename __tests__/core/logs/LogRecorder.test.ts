@@ -1,15 +1,7 @@
-import { LogRecorder } from '../../../src/core/logs/LogRecorder';
+import { connectFakeCell } from '../../support/cells';
+import { createTestRuntime } from '../../support/createTestRuntime';
 import {
-  connectFakeCell,
-  sendForce,
-  sendForces,
-  startSteadySimulators,
-} from '../../support/cells';
-import {
-  createTestRuntime,
-  grantOptions,
-} from '../../support/createTestRuntime';
-import {
+  createRecorderHarness,
   readCsvRows,
   settleFileWork,
   START_MS,
@@ -17,17 +9,10 @@ import {
   stopLog,
 } from '../../support/logs';
 
-async function createApp(...options) {
-  const app = createTestRuntime();
-  await grantOptions(app, ...options);
-  const ids = startSteadySimulators(app, 1, 2, 3);
-  const listSessions = () => app.runtime.logs.store.getState().sessions;
-  return { app, ids, listSessions, ...app.runtime };
-}
-
 describe('starting', () => {
   test('a double tap creates one session', async () => {
-    const { recorder, ids, listSessions } = await createApp('multilog');
+    const { recorder, ids, listSessions } =
+      await createRecorderHarness('multilog');
     const results = await Promise.all([
       recorder.start([ids[0]]),
       recorder.start([ids[0]]),
@@ -49,7 +34,8 @@ describe('starting', () => {
   });
 
   test('with less than 50 MB free, leaves no session, file or tare lock', async () => {
-    const { app, recorder, devices, ids, listSessions } = await createApp();
+    const { app, recorder, devices, ids, listSessions } =
+      await createRecorderHarness();
     app.services.fileSystem.freeByteCount = 49_999_999;
     expect(await recorder.start([ids[0]])).toEqual({ status: 'lowStorage' });
     expect(listSessions()).toEqual([]);
@@ -58,7 +44,7 @@ describe('starting', () => {
   });
 
   test('freezes the name, tare and net thresholds of a device', async () => {
-    const { app, alarms, devices, ids } = await createApp();
+    const { app, alarms, devices, ids } = await createRecorderHarness();
     devices.rename(ids[1], 'Leg');
     devices.tare(ids[1]);
     const rule = alarms.addRule(ids[1], { threshold: 5 });
@@ -77,7 +63,7 @@ describe('starting', () => {
   });
 
   test("converts a monotonic time to the log's time", async () => {
-    const { app, recorder, ids } = await createApp();
+    const { app, recorder, ids } = await createRecorderHarness();
     const { toLogTimeMs } = await recorder.start([ids[0]]);
     app.clock.setWallTimeMs(0);
     expect(toLogTimeMs(500)).toBe(START_MS + 500);
@@ -86,19 +72,19 @@ describe('starting', () => {
 
 describe('Multi-Log', () => {
   test('without it, a second log is refused and creates nothing', async () => {
-    const { app, recorder, ids, listSessions } = await createApp();
+    const { app, recorder, ids, listSessions } = await createRecorderHarness();
     await startLog(app, [ids[0]]);
     expect(await recorder.start([ids[1]])).toEqual({ status: 'needsMultiLog' });
     expect(listSessions()).toHaveLength(1);
   });
 
   test('without it, recording all is refused', async () => {
-    const { recorder } = await createApp();
+    const { recorder } = await createRecorderHarness();
     expect(await recorder.startAll()).toEqual({ status: 'needsMultiLog' });
   });
 
   test('records all devices into one session', async () => {
-    const { app, recorder } = await createApp('multilog');
+    const { app, recorder } = await createRecorderHarness('multilog');
     const { sessionId } = await recorder.startAll();
     await app.clock.advanceAsync(100);
     await stopLog(app, sessionId);
@@ -108,7 +94,7 @@ describe('Multi-Log', () => {
   });
 
   test('recording all leaves out a device that is already recording', async () => {
-    const { app, recorder, ids } = await createApp('multilog');
+    const { app, recorder, ids } = await createRecorderHarness('multilog');
     const firstId = await startLog(app, [ids[1]]);
     const { sessionId } = await recorder.startAll();
     expect(recorder.store.getState().sessionIdByDeviceId).toEqual({
@@ -119,7 +105,8 @@ describe('Multi-Log', () => {
   });
 
   test('a recording continues when the option expires', async () => {
-    const { app, recorder, entitlements } = await createApp('multilog');
+    const { app, recorder, entitlements } =
+      await createRecorderHarness('multilog');
     const { sessionId } = await recorder.startAll();
     await app.clock.advanceAsync(1000);
     app.services.billing.revokeOption('multilog');
@@ -134,7 +121,7 @@ describe('Multi-Log', () => {
 
 describe('while recording', () => {
   test('the tare is locked until the stop', async () => {
-    const { app, devices, ids } = await createApp();
+    const { app, devices, ids } = await createRecorderHarness();
     const id = await startLog(app, [ids[0]]);
     expect(devices.tare(ids[0])).toBe('recording');
     await stopLog(app, id);
@@ -142,7 +129,7 @@ describe('while recording', () => {
   });
 
   test('progress changes, but the list and the stored metadata do not', async () => {
-    const { app, recorder, ids, listSessions } = await createApp();
+    const { app, recorder, ids, listSessions } = await createRecorderHarness();
     const id = await startLog(app, [ids[0]]);
     const sessions = listSessions();
     const setString = jest.spyOn(app.services.storage, 'setString');
@@ -166,7 +153,8 @@ describe('while recording', () => {
   });
 
   test('disconnecting one of several devices is a gap', async () => {
-    const { app, recorder, devices, logs, ids } = await createApp('multilog');
+    const { app, recorder, devices, logs, ids } =
+      await createRecorderHarness('multilog');
     const { sessionId } = await recorder.startAll();
     devices.disconnect(ids[2]);
     await app.clock.advanceAsync(3000);
@@ -177,7 +165,7 @@ describe('while recording', () => {
   });
 
   test('low storage fails the log, and keeps every row', async () => {
-    const { app, recorder, ids } = await createApp();
+    const { app, recorder, ids } = await createRecorderHarness();
     const ends = [];
     recorder.ends.subscribe(end => ends.push(end.session));
     const id = await startLog(app, [ids[0]]);
@@ -203,7 +191,7 @@ describe('while recording', () => {
 });
 
 test("a stopped session has its totals, its peak's slot and a sparkline", async () => {
-  const { app, recorder } = await createApp('multilog');
+  const { app, recorder } = await createRecorderHarness('multilog');
   const { sessionId } = await recorder.startAll();
   await app.clock.advanceAsync(24_000);
   const session = await stopLog(app, sessionId);
@@ -213,141 +201,5 @@ test("a stopped session has its totals, its peak's slot and a sparkline", async 
     peakKn: 3,
     peakSlot: 3,
     sparkline: expect.arrayContaining([3]),
-  });
-});
-
-describe('events', () => {
-  async function startManualLog() {
-    const app = createTestRuntime();
-    const cell = await connectFakeCell(app, { name: 'Leg', isManual: true });
-    const id = await startLog(app, [cell.id]);
-    const stopAndReadEvents = async () => {
-      await stopLog(app, id);
-      return app.runtime.logs.readEvents(id);
-    };
-    return { app, cell, id, stopAndReadEvents, ...app.runtime };
-  }
-
-  test('a gap has its start and end', async () => {
-    const { app, cell, stopAndReadEvents } = await startManualLog();
-    sendForces(app, cell, [1]);
-    await app.clock.advanceAsync(2500);
-    sendForce(cell, 1);
-    expect(await stopAndReadEvents()).toEqual([
-      {
-        type: 'gap',
-        deviceId: cell.id,
-        t: START_MS + 26,
-        endMs: START_MS + 2525,
-      },
-    ]);
-  });
-
-  test('an alarm and its acknowledgement are stored', async () => {
-    const { app, cell, alarms, stopAndReadEvents } = await startManualLog();
-    alarms.addRule(cell.id, { threshold: 3 });
-    sendForces(app, cell, [1, 4, 4]);
-    app.runtime.alerts.acknowledgeAll();
-    expect(await stopAndReadEvents()).toMatchObject([
-      {
-        type: 'alarm',
-        t: START_MS + 50,
-        text: expect.stringContaining('4.00 kN'),
-      },
-      { type: 'acknowledgement', t: START_MS + 75, deviceId: cell.id },
-    ]);
-  });
-
-  test("the cell's own overload is stored, without a rule", async () => {
-    const { app, cell, stopAndReadEvents } = await startManualLog();
-    cell.isOverloaded = true;
-    sendForces(app, cell, [30, 30]);
-    expect(await stopAndReadEvents()).toEqual([
-      {
-        type: 'alarm',
-        t: START_MS + 25,
-        deviceId: cell.id,
-        text: 'Leg: cell overloaded. Load is beyond its range',
-      },
-    ]);
-  });
-
-  test('an oscillating force stores one alarm a second', async () => {
-    const { app, cell, alarms, stopAndReadEvents } = await startManualLog();
-    alarms.addRule(cell.id, { threshold: 3 });
-    sendForces(app, cell, new Array(60).fill([1, 4]).flat());
-    expect(await stopAndReadEvents()).toHaveLength(3);
-  });
-
-  test("a calculation's alarm is stored in the log of an input", async () => {
-    const { app, alarms, calculations, logs, ids } = await createApp('pro');
-    calculations.saveCalculation({
-      name: 'Total',
-      op: 'sum',
-      deviceSlots: [1, 2],
-      anglesDeg: [0, 0],
-      unit: 'kN',
-      isPinned: false,
-    });
-    const id = await startLog(app, [ids[0]]);
-    alarms.addRule(calculations.listCalculations()[0].id, { threshold: 2.5 });
-    await app.clock.advanceAsync(1000);
-    expect(await logs.readEvents(id)).toMatchObject([
-      { type: 'alarm', deviceId: null, text: expect.stringContaining('Total') },
-    ]);
-  });
-
-  test('a note is on disk at once, with its text intact', async () => {
-    const { id, recorder, logs } = await startManualLog();
-    const text = 'Schäkel "B" 🔩';
-    expect(await recorder.addNote(id, text)).toBe(true);
-    expect(await logs.readEvents(id)).toEqual([
-      { type: 'note', t: START_MS, text },
-    ]);
-  });
-
-  test('a note after the stop is refused', async () => {
-    const { app, id, recorder } = await startManualLog();
-    await stopLog(app, id);
-    expect(await recorder.addNote(id, 'Late')).toBe(false);
-  });
-});
-
-describe('at the size limit', () => {
-  async function recordPastLimit(prepare = () => {}) {
-    const { app, ids, listSessions } = await createApp('multilog');
-    const recorder = new LogRecorder({
-      ...app.runtime,
-      fileSystem: app.services.fileSystem,
-      getThresholds: () => [],
-      maxCsvByteLength: 4000,
-    });
-    await recorder.start([ids[0], ids[1]], { name: 'Show' });
-    prepare(app, ids);
-    await app.clock.advanceAsync(12_000);
-    await recorder.stopAll();
-    await settleFileWork();
-    return { app, sessions: [...listSessions()].reverse() };
-  }
-
-  test('the recording continues in a new session, without losing a row', async () => {
-    const { app, sessions } = await recordPastLimit();
-    const rows = sessions.flatMap(({ id }) => readCsvRows(app, id));
-    expect(sessions.slice(0, 2)).toMatchObject([
-      { name: 'Show', state: 'stopped', endedAt: sessions[1].startedAt },
-      { name: 'Show (part 2)', state: 'stopped' },
-    ]);
-    expect(rows).toHaveLength(240);
-  });
-
-  test('the new session repeats the marker of an open gap', async () => {
-    const { app, sessions } = await recordPastLimit(({ runtime }, ids) =>
-      runtime.simLink.updateParameters(ids[1], { isSignalDropped: true }),
-    );
-    expect(readCsvRows(app, sessions[1].id)).toContainEqual({
-      t: sessions[1].startedAt,
-      device: sessions[1].devices[1].csvLabel,
-      forceKn: null,
-    });
   });
 });

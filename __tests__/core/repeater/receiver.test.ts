@@ -1,9 +1,9 @@
+import { saveSum } from '../../support/calculations';
 import { startSteadySimulators } from '../../support/cells';
 import { restartRuntime } from '../../support/createTestRuntime';
 import {
   connectRecorder,
   getSenderEndpoint,
-  saveSum,
   startReceiver,
   startSender,
 } from '../../support/repeater';

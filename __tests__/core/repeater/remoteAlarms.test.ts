@@ -1,4 +1,5 @@
 import { FakeBluetoothCentral } from '../../../dev/fakes/FakeBluetoothCentral';
+import { saveSum } from '../../support/calculations';
 import {
   connectFakeCell,
   sendForce,
@@ -6,7 +7,7 @@ import {
   startSteadySimulators,
 } from '../../support/cells';
 import { createTestRuntime } from '../../support/createTestRuntime';
-import { saveSum, startReceiver, startSender } from '../../support/repeater';
+import { startReceiver, startSender } from '../../support/repeater';
 
 let sender, receiver, cell, clock;
 

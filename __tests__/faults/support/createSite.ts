@@ -1,16 +1,13 @@
 import { createFakeWatch } from '../../../dev/fakes/createFakeWatch';
 import { FakeBluetoothCentral } from '../../../dev/fakes/FakeBluetoothCentral';
 import { VirtualClock } from '../../../dev/fakes/VirtualClock';
+import { saveSum } from '../../support/calculations';
 import { connectFakeCell, connectFakeWifiCell } from '../../support/cells';
 import {
   createTestRuntime,
   grantOptions,
 } from '../../support/createTestRuntime';
-import {
-  getSenderEndpoint,
-  saveSum,
-  startSender,
-} from '../../support/repeater';
+import { getSenderEndpoint, startSender } from '../../support/repeater';
 import { Oracle } from './Oracle';
 
 export type Site = Awaited<ReturnType<typeof createSite>>;

@@ -2,9 +2,9 @@ import { importPhoto } from '../../../src/core/photos/photoFiles';
 import { DRAFT_PHOTO_DIRECTORY } from '../../../src/core/plans/planPhotos';
 import { PROOF_PHOTO_DIRECTORY } from '../../../src/types/proofTest';
 import { RECORD_FIXTURES } from '../../storedData/fixtures';
+import { saveSum } from '../../support/calculations';
 import { connectFakeCell } from '../../support/cells';
 import type { TestRuntime } from '../../support/createTestRuntime';
-import { saveSum } from '../../support/repeater';
 
 export interface UserTask {
   /** Resolves to false, or rejects with a FileTaskError, when the user is told that it failed. */

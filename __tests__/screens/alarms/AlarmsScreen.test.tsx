@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { saveSum } from '../../support/calculations';
 import { connectFakeCell } from '../../support/cells';
 import {
   createTestRuntime,
@@ -80,17 +81,9 @@ describe('readiness check', () => {
 
   test('names a calculation whose alarm lacks an input', async () => {
     const testRuntime = await createRuntimeWithRule();
-    const { alarms, calculations } = testRuntime.runtime;
+    const { alarms } = testRuntime.runtime;
     await grantOptions(testRuntime, 'pro');
-    calculations.saveCalculation({
-      name: 'Total',
-      op: 'sum',
-      deviceSlots: [1, 2],
-      anglesDeg: [0, 0],
-      unit: 'kN',
-      isPinned: true,
-    });
-    alarms.addRule(calculations.listCalculations()[0].id, { threshold: 40 });
+    alarms.addRule(saveSum(testRuntime), { threshold: 40 });
 
     await openReadiness(testRuntime);
 
