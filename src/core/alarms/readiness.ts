@@ -6,6 +6,7 @@ import type { Calculation } from '../../types/calculation';
 import type { Device } from '../../types/device';
 import { formatByteCount } from '../format/numbers';
 import { listEnabledRules } from './alarmStatus';
+import type { SystemStatus } from './readSystemStatus';
 
 /** Well above the levels at which a log stops and a battery alerts, so that a job does not start near them. */
 const RECOMMENDED_FREE_BYTE_COUNT = 500_000_000;
@@ -23,12 +24,6 @@ export interface ReadinessCheck {
   fix: ReadinessFix | null;
 }
 
-export interface SystemStatus {
-  isBatteryOptimized: boolean;
-  /** Null when it could not be read. */
-  freeByteCount: number | null;
-}
-
 interface ReadinessFacts {
   platform: Services['platform'];
   /** These two are null until the system answers. */
@@ -40,18 +35,6 @@ interface ReadinessFacts {
   batteryPcts: Readonly<Record<string, number | null | undefined>>;
   rules: readonly AlarmRule[];
   calculations: readonly Calculation[];
-}
-
-/** Never rejects. What cannot be read counts as a problem. */
-export async function readSystemStatus({
-  fileSystem,
-  systemSettings,
-}: Pick<Services, 'fileSystem' | 'systemSettings'>): Promise<SystemStatus> {
-  const [isBatteryOptimized, freeByteCount] = await Promise.all([
-    systemSettings.isBatteryOptimizationEnabled().catch(() => true),
-    fileSystem.getFreeByteCount().catch(() => null),
-  ]);
-  return { isBatteryOptimized, freeByteCount };
 }
 
 export function listReadinessChecks(facts: ReadinessFacts): ReadinessCheck[] {

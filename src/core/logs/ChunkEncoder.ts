@@ -1,6 +1,6 @@
 import type { BinaryString } from '../../services/FileSystem';
 import { CSV_HEADER, CsvRowFormatter, roundForce } from './csvFormat';
-import type { RowSink } from './DeviceChannel';
+import type { RowSink } from './drainChannels';
 import { SummaryBuilder } from './SummaryBuilder';
 
 /** A log's totals at the end of a chunk. */

@@ -2,7 +2,8 @@ import type { Clock } from '../../services/Clock';
 import type { FileSystem } from '../../services/FileSystem';
 import type { LogDevice, LogEvent } from '../../types/log';
 import { createId } from '../storage/createId';
-import { DeviceChannel, drainChannels, GAP_AFTER_MS } from './DeviceChannel';
+import { DeviceChannel, GAP_AFTER_MS } from './DeviceChannel';
+import { drainChannels } from './drainChannels';
 import { LogWriter } from './LogWriter';
 
 /** The files of one session. A recording has several only when it outgrows the size limit. */

@@ -3,10 +3,12 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import {
   listReadinessChecks,
-  readSystemStatus,
   type ReadinessCheck,
-  type SystemStatus,
 } from '../../core/alarms/readiness';
+import {
+  readSystemStatus,
+  type SystemStatus,
+} from '../../core/alarms/readSystemStatus';
 import { useCalculations } from '../../hooks/useCalculations';
 import { useDevices } from '../../hooks/useDevices';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
