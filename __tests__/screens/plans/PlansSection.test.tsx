@@ -107,3 +107,18 @@ test.each(['draft', 'savedPlan'] as const)(
     expect(listPhotoPaths(app)).toEqual([]);
   },
 );
+
+test('the list shows 20 plans at a time', async () => {
+  const testRuntime = createTestRuntime();
+  await grantOptions(testRuntime, 'pro');
+  for (let index = 0; index < 21; index++) {
+    await testRuntime.runtime.plans.savePlan(await createDraft(testRuntime));
+  }
+  await renderApp(testRuntime);
+  await openPlans();
+  expect(screen.getAllByText(/^Plan \d+$/)).toHaveLength(20);
+
+  await press('Show older plans');
+
+  expect(screen.getAllByText(/^Plan \d+$/)).toHaveLength(21);
+});

@@ -2,6 +2,7 @@ export const plans = {
   title: 'Plan',
   defaultName: 'Plan {{number}}',
   add: 'New plan',
+  showOlder: 'Show older plans',
   actionsLabel: 'Actions for {{name}}',
   pointCount_one: '{{count}} point',
   pointCount_other: '{{count}} points',

@@ -14,6 +14,9 @@ import { useEntitlement } from '../../hooks/useEntitlement';
 import { useRuntime } from '../../hooks/useRuntime';
 import { PlanRow } from './PlanRow';
 
+/** The section lies inside the Live tab's scroll view, so its list cannot be virtualized. */
+const PAGE_SIZE = 20;
+
 export function PlansSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -21,6 +24,7 @@ export function PlansSection(): ReactElement {
   const { plans, newDraft } = useStore(planManager.store);
   const pro = useEntitlement('pro');
   const [isReplacingDraft, setIsReplacingDraft] = useState(false);
+  const [shownCount, setShownCount] = useState(PAGE_SIZE);
   const photoChooser = usePhotoChooser(DRAFT_PHOTO_DIRECTORY, photo => {
     planManager.createDraft(photo);
     navigation.navigate('PlanEditor', {});
@@ -49,7 +53,7 @@ export function PlansSection(): ReactElement {
           {addButton}
           <Card>
             {newDraft && <DraftRow draft={newDraft} />}
-            {plans.map(plan => (
+            {plans.slice(0, shownCount).map(plan => (
               <PlanRow
                 key={plan.id}
                 plan={plan}
@@ -61,6 +65,13 @@ export function PlansSection(): ReactElement {
               />
             ))}
           </Card>
+          {plans.length > shownCount && (
+            <PillButton
+              label={t('plans.showOlder')}
+              variant="secondary"
+              onPress={() => setShownCount(shownCount + PAGE_SIZE)}
+            />
+          )}
         </>
       )}
       {!pro.isUnlocked && (
