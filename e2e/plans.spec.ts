@@ -12,6 +12,7 @@ import {
 } from './support/plans';
 import { expect, openApp, press, test } from './support/preview';
 import { VIEWPORTS } from './support/previewConfig';
+import { startSimulatedLegs } from './support/simulatedLegs';
 
 const LONG_PRESS_MS = 1000;
 
@@ -232,4 +233,22 @@ test('a drag among 50 markers restyles only the dragged marker', async ({
 
   // The dot and the label.
   await expect.poll(() => changedNodes.evaluate(nodes => nodes.size)).toBe(2);
+});
+
+test('a small phone keeps a marker in view under an alarm banner', async ({
+  page,
+}) => {
+  await startSimulatedLegs(page, ['Northeast mainstage truss bridle point 1']);
+  await startPlan(page);
+  await addPoint(page, { x: 0.5, y: 0.5 }, 1);
+  await page.setViewportSize(VIEWPORTS.small);
+
+  await page.evaluate(async () => {
+    const { alarms, recorder } = window.tautline.runtime;
+    await recorder.start(['sim-1']);
+    [0.5, 1].forEach(threshold => alarms.addRule('sim-1', { threshold }));
+  });
+
+  await expect(page.getByTestId('alarm-banner')).toBeVisible();
+  await expect(page.getByTestId('marker-label')).toBeInViewport({ ratio: 1 });
 });

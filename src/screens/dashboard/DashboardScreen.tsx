@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { EmptyView } from '../../components/EmptyView';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { SlotBadge } from '../../components/SlotBadge';
-import { useIsShortScreen } from '../../hooks/useContentSize';
 import { useDevices } from '../../hooks/useDevices';
+import { useIsCrampedByBanner } from '../../hooks/useIsCrampedByBanner';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useOpenTab } from '../../hooks/useOpenTab';
-import { useRuntime } from '../../hooks/useRuntime';
 import type { ScreenProps } from '../../types/navigation';
 import { CellWarnings } from '../cells/CellWarnings';
 import { DeviceDots } from './DeviceDots';
@@ -29,12 +27,7 @@ export function DashboardScreen({
     ({ id }) => id === route.params.deviceId,
   );
   useKeepAwake(deviceIndex >= 0);
-  const hasBanner = useStore(
-    useRuntime().alerts.store,
-    state => state.alerts.length > 0,
-  );
-  // On a short screen, a banner and the full footer together would hide the force.
-  const isFooterReduced = useIsShortScreen() && hasBanner;
+  const isFooterReduced = useIsCrampedByBanner();
 
   if (deviceIndex < 0) {
     return (

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { EmptyView } from '../../components/EmptyView';
 import { IconButton } from '../../components/IconButton';
@@ -10,6 +11,7 @@ import { useUnsavedChangesGuard } from '../../components/useUnsavedChangesGuard'
 import type { PlanDraft } from '../../core/plans/PlanDraft';
 import { DRAFT_PHOTO_DIRECTORY } from '../../core/plans/planPhotos';
 import { useEntitlement } from '../../hooks/useEntitlement';
+import { useIsCrampedByBanner } from '../../hooks/useIsCrampedByBanner';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useRuntime } from '../../hooks/useRuntime';
 import type { ScreenProps } from '../../types/navigation';
@@ -58,6 +60,7 @@ function PlanEditor({ draft }: { draft: PlanDraft }): ReactElement {
   const photoChooser = usePhotoChooser(DRAFT_PHOTO_DIRECTORY, photo =>
     draft.replacePhoto(photo),
   );
+  const isCramped = useIsCrampedByBanner();
   useKeepAwake();
 
   const savePlan = async (): Promise<void> => {
@@ -104,9 +107,16 @@ function PlanEditor({ draft }: { draft: PlanDraft }): ReactElement {
         draft={draft}
         onPhotoError={() => setMissingPhotoUri(photoUri)}
       />
-      <PointPanel draft={draft} />
+      {/* Hidden, not unmounted, so that an open rename dialog keeps its text. */}
+      <View style={isCramped && styles.hidden}>
+        <PointPanel draft={draft} />
+      </View>
+      {/* The canvas's toolbar extends into the gap under it. */}
+      {isCramped && <View />}
       {photoChooser.dialogs}
       {guard.dialog}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });
