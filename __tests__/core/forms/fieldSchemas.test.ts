@@ -62,6 +62,16 @@ describe('a force field', () => {
     );
   });
 
+  test.each(['40 kN', '40kn '])('reads "%s", typed with its unit', text => {
+    expect(createForceSchema({ unit: 'kN' }).parse(text)).toBe(40);
+  });
+
+  test('refuses a number in another unit', () => {
+    expect(getMessage(createForceSchema({ unit: 'kN' }), '40 kgf')).toContain(
+      'number only',
+    );
+  });
+
   test('shows 500 kgf again as 500', () => {
     expect(
       formatForceInput(createForceSchema({ unit: 'kgf' }).parse('500'), 'kgf'),

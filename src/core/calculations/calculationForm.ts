@@ -16,7 +16,7 @@ import {
 import { formatNumberInput } from '../units/parseNumber';
 
 const angleSchema = allowBlank(
-  createNumberSchema({ min: 0, max: MAX_ANGLE_DEG }),
+  createNumberSchema({ min: 0, max: MAX_ANGLE_DEG, unit: '°' }),
 );
 
 export const calculationFormSchema = z
@@ -34,7 +34,7 @@ export const calculationFormSchema = z
   .transform(({ angleTexts, ...fields }, context): CalculationFields => {
     const anglesDeg = fields.deviceSlots.map(slot => {
       const text = fields.op === 'sum' ? angleTexts[slot - 1] : '';
-      const { data, error } = angleSchema.safeParse(text.replace(/°\s*$/, ''));
+      const { data, error } = angleSchema.safeParse(text);
       if (error) {
         context.addIssue({
           code: 'custom',

@@ -15,6 +15,8 @@ interface NumberLimits {
   max: number;
   isInteger?: boolean;
   expectsThousands?: boolean;
+  /** The field's own unit, which may follow the number. */
+  unit?: string;
 }
 
 export function createNumberSchema({
@@ -22,8 +24,10 @@ export function createNumberSchema({
   max,
   isInteger,
   expectsThousands = isInteger,
+  unit = '',
 }: NumberLimits): ZodType<number, string> {
-  return z.string().transform((text, context) => {
+  return z.string().transform((input, context) => {
+    const text = removeUnit(input.trim(), unit);
     const reject = (message: string): never => {
       context.addIssue({ code: 'custom', message });
       return z.NEVER;
@@ -50,6 +54,12 @@ export function createNumberSchema({
     }
     return parsed.value;
   });
+}
+
+function removeUnit(text: string, unit: string): string {
+  return text.toLowerCase().endsWith(unit.toLowerCase())
+    ? text.slice(0, text.length - unit.length)
+    : text;
 }
 
 /** The initial text of a force field. */
@@ -79,6 +89,7 @@ export function createForceSchema({
     min: toFieldValue(minKn),
     max: toFieldValue(maxKn),
     expectsThousands: unit !== 'kN',
+    unit,
   }).transform(force =>
     initialKn !== undefined && force === toFieldValue(initialKn)
       ? initialKn

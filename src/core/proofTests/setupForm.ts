@@ -69,7 +69,7 @@ export function createSetupFormSchema({
       holdSeconds: allowBlank(
         createNumberSchema({ min: 0, max: MAX_HOLD_SECONDS, isInteger: true }),
       ),
-      allowedDrop: createNumberSchema({ min: 0, max: MAX_DROP_PCT }),
+      allowedDrop: createNumberSchema({ min: 0, max: MAX_DROP_PCT, unit: '%' }),
       maximum: allowBlank(createLoadSchema(unit, initial?.criteria.maximumKn)),
       client: createLineSchema(MAX_DETAIL_LENGTH),
       site: createLineSchema(MAX_DETAIL_LENGTH),
