@@ -36,7 +36,11 @@ export function SetupDeviceCard({
       {devices.length > 1 && (
         <PillSelector
           accessibilityLabel={t('proofTests.field.device')}
-          options={devices.map(({ id, name }) => ({ value: id, label: name }))}
+          options={devices.map(({ id, name, slot }) => ({
+            value: id,
+            label: name,
+            leading: <SlotBadge slot={slot} size={22} />,
+          }))}
           value={device.id}
           onChange={onSelect}
         />

@@ -95,7 +95,12 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.primaryFill,
   },
   texts: { flex: 1, gap: 2 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  item: { flexShrink: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+  },
+  item: { flexShrink: 1, maxWidth: '100%' },
   status: { marginLeft: 'auto' },
 }));
