@@ -174,6 +174,23 @@ test('losing an input of a calculation that has a rule alerts', () => {
   ]);
 });
 
+test('disconnecting one input of a calculation that has a rule alerts', () => {
+  sender.runtime.alarms.addRule(saveSum(sender), { threshold: 10 });
+  sender.runtime.devices.disconnect(cell.id);
+  clock.advance(4000);
+  expect(receiver.listAlerts()).toMatchObject([
+    { message: { title: 'Total (SIM) (remote): input lost' } },
+  ]);
+});
+
+test('a calculation with no input in use raises no alert', () => {
+  const { alarms, devices } = sender.runtime;
+  alarms.addRule(saveSum(sender), { threshold: 10 });
+  devices.listDevices().forEach(({ id }) => devices.disconnect(id));
+  clock.advance(4000);
+  expect(receiver.listAlerts()).toEqual([]);
+});
+
 test('a device that is connected again does not repeat its old alarm', async () => {
   const { devices } = sender.runtime;
   const device = devices.getDevice(cell.id);

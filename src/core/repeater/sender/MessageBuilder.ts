@@ -1,5 +1,6 @@
 import type { Clock } from '../../../services/Clock';
 import type { Calculation } from '../../../types/calculation';
+import type { Device } from '../../../types/device';
 import { FLAG_OVERLOAD } from '../../../types/reading';
 import type {
   CalculationReport,
@@ -114,7 +115,7 @@ export class MessageBuilder {
       name,
       unit,
       force: value.netKn,
-      isInputLost: inputs.some(device => device.state === 'lost'),
+      isInputLost: isInputLost(inputs, deviceSlots.length),
       ageMs: Math.ceil(Math.max(0, ...inputAgesMs)),
       peak: value.peakKn,
       isPeakLowerBound: value.isPeakLowerBound,
@@ -123,6 +124,17 @@ export class MessageBuilder {
       ...this.alarmReporter.createReport(id, force),
     };
   }
+}
+
+/** An empty slot or a manual disconnect also stops the result, while another input is in use. */
+function isInputLost(inputs: readonly Device[], inputCount: number): boolean {
+  const states = inputs
+    .map(({ state }) => state)
+    .filter(state => state !== 'disconnected');
+  return (
+    states.includes('lost') ||
+    (states.includes('connected') && states.length < inputCount)
+  );
 }
 
 function toTargetForce(
