@@ -12,13 +12,14 @@ import {
 } from '../proofTests/proofTexts';
 import { formatForceWithUnit, NO_VALUE } from '../units/force';
 
-type Outcome = 'met' | 'notMet' | 'notProven';
-
 const OUTCOME_TONES = {
   met: 'success',
+  metOutsideGaps: 'warning',
   notMet: 'danger',
   notProven: 'warning',
 } as const;
+
+type Outcome = keyof typeof OUTCOME_TONES;
 
 /** One row for each criterion: what was required, what was measured, and whether it was met. */
 export function createCriteriaTable(
@@ -116,6 +117,10 @@ function getMaximumCell({
   if (criteria.maximumKn === null) {
     return NO_VALUE;
   }
-  const isIncomplete = reason === 'interrupted' || reason === 'logFailed';
-  return createOutcomeCell(isIncomplete ? 'notProven' : 'met');
+  if (reason === 'interrupted' || reason === 'logFailed') {
+    return createOutcomeCell('notProven');
+  }
+  return createOutcomeCell(
+    measurements.gapCount > 0 ? 'metOutsideGaps' : 'met',
+  );
 }

@@ -51,6 +51,7 @@ export const report = {
     measured: 'Measured',
     outcome: 'Result',
     met: 'Met',
+    metOutsideGaps: 'Met outside gaps',
     notMet: 'Not met',
     notProven: 'Not proven',
     atLeast: 'At least {{value}}',
