@@ -10,7 +10,7 @@ test('buying Multi-Log records four devices into one CSV', async ({ page }) => {
   await press(page, 'Record all');
 
   await openTab(page, 'Logs');
-  await expect(page.getByText(/\d{3} samples/)).toBeVisible();
+  await expect(page.getByText(/\d{3}\ssamples/)).toBeVisible();
   const [sessionId] = await page.evaluate(
     () => window.tautline.runtime.recorder.store.getState().sessionIds,
   );

@@ -11,7 +11,7 @@ test('a log recorded from the watch appears on the phone', async ({ page }) => {
   await watch.getByRole('button', { name: 'Start log' }).click();
 
   await openTab(page, 'Logs');
-  await expect(page.getByText(/\d\d samples/)).toBeVisible();
+  await expect(page.getByText(/\d\d\ssamples/)).toBeVisible();
   await watch.getByRole('button', { name: 'Stop log' }).click();
   await expect(page.getByText('Today')).toBeVisible();
 });

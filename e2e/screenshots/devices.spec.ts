@@ -2,6 +2,9 @@ import type { Page } from '@playwright/test';
 import { captureScreenshots } from '../support/captureScreenshots';
 import { expect, press, test } from '../support/preview';
 
+/** The next row moves under the pointer, and the app ignores a click that follows there within 300 ms. */
+const CLICK_INTERVAL_MS = 400;
+
 async function connectCells(page: Page, ...names: string[]) {
   await press(page, 'Scan');
   for (const name of names) {
@@ -13,6 +16,7 @@ async function connectCells(page: Page, ...names: string[]) {
       const { devices } = window.tautline.runtime;
       devices.rename(devices.listDevices().at(-1)!.id, newName);
     }, name);
+    await page.waitForTimeout(CLICK_INTERVAL_MS);
   }
 }
 
