@@ -35,7 +35,7 @@ test('rules, banners, form, history and readiness', async ({ page }) => {
   await setBaseKn(page, 'sim-2', 10.64);
   await expect(page.getByTestId('toast')).toBeVisible();
   await expect(page.getByTestId('toast')).toBeHidden();
-  await captureScreenshots(page, 'alarms', { small: true });
+  await captureScreenshots(page, 'alarms', { small: true, tablet: true });
 
   await page.evaluate(() => {
     const { alarms, simLink } = window.tautline.runtime;

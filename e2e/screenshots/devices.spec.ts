@@ -29,7 +29,7 @@ test('Devices', async ({ page }) => {
       simDevices: 1,
     }),
   );
-  await captureScreenshots(page, 'devices', { small: true });
+  await captureScreenshots(page, 'devices', { small: true, tablet: true });
   await press(page, 'Actions for Simulator 1');
   await captureScreenshots(page, 'devices-menu');
 });

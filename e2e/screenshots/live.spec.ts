@@ -67,7 +67,7 @@ test('Multiplex and dashboard', async ({ page }) => {
   await page.waitForTimeout(30_000);
   await captureScreenshots(page, 'live');
   await page.getByTestId('tile-1').click();
-  await captureScreenshots(page, 'dashboard', { small: true });
+  await captureScreenshots(page, 'dashboard', { small: true, tablet: true });
   await press(page, 'Back');
 
   await page.evaluate(() =>

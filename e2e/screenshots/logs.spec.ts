@@ -100,7 +100,7 @@ test('Logs list', async ({ page }) => {
     ],
   });
   await startRecording(page);
-  await captureScreenshots(page, 'logs', { small: true });
+  await captureScreenshots(page, 'logs', { small: true, tablet: true });
   await page.getByRole('button', { name: /^Recording/ }).click();
   await expect(page.getByRole('img', { name: /^Chart/ })).toBeVisible();
   await captureScreenshots(page, 'log-recording', { small: true });
@@ -110,7 +110,7 @@ test('Log detail', async ({ page }) => {
   await navigate(page, 'LogDetail', { sessionId: await storeLift(page) });
   await page.getByRole('radio', { name: 'East leg' }).click();
   await page.getByRole('img', { name: /^Chart/ }).click();
-  await captureScreenshots(page, 'log-detail', { small: true });
+  await captureScreenshots(page, 'log-detail', { small: true, tablet: true });
   await press(page, 'Export PNG');
   await captureScreenshots(page, 'log-png', { small: true });
   const download = page.waitForEvent('download');

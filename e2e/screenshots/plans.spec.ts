@@ -43,7 +43,7 @@ test('a plan with live values, and the list', async ({ page }) => {
   await renamePoint(page, 'Bridle');
   await addPoint(page, { x: 0.2, y: 0.36 }, 1);
   await renamePoint(page, 'Stage left');
-  await captureScreenshots(page, 'plan-editor', { small: true });
+  await captureScreenshots(page, 'plan-editor', { small: true, tablet: true });
 
   await press(page, 'Save plan');
   await press(page, 'Back');
