@@ -42,6 +42,18 @@ test('a danger toast does not wait behind a success toast', async () => {
   expect(screen.getByTestId('toast')).toHaveTextContent(/Overload/);
 });
 
+test('an earlier success toast does not follow a danger toast', async () => {
+  const { runtime, advance } = await renderApp();
+  await runInAct(() => {
+    runtime.toasts.emit({ tone: 'success', title: 'Hold started' });
+    runtime.toasts.emit({ tone: 'danger', title: 'Maximum load exceeded' });
+  });
+
+  await advance(3500);
+
+  expect(screen.queryByTestId('toast')).toBeNull();
+});
+
 test("a toast's action runs once and closes the toast", async () => {
   const { runtime } = await renderApp();
   const onPress = jest.fn();

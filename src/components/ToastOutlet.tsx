@@ -66,13 +66,18 @@ export function ToastOutlet(): ReactElement {
   return <Toast config={TOAST_CONFIG} />;
 }
 
-/** A danger toast goes ahead of the others, and a repeated toast replaces its earlier copy. */
+/**
+ * A repeated toast replaces its earlier copy. A danger toast goes ahead of the
+ * others and drops success toasts, which would read as an all-clear after it.
+ */
 function enqueueToast(
   queue: readonly ToastMessage[],
   added: ToastMessage,
 ): ToastMessage[] {
   const others = queue.filter(
-    queued => getIdentity(queued) !== getIdentity(added),
+    queued =>
+      getIdentity(queued) !== getIdentity(added) &&
+      !(added.tone === 'danger' && queued.tone === 'success'),
   );
   const messages = [...others, added];
   return [
