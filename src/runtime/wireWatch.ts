@@ -4,6 +4,7 @@ import type { AlarmsFeature } from './wireAlarms';
 import type { BillingFeature } from './wireBilling';
 import type { DevicesFeature } from './wireDevices';
 import type { LogsFeature } from './wireLogs';
+import type { ProofTestsFeature } from './wireProofTests';
 
 export interface WatchFeature {
   watch: WatchBridge;
@@ -14,7 +15,8 @@ export function wireWatch(
     BillingFeature &
     DevicesFeature &
     AlarmsFeature &
-    LogsFeature,
+    LogsFeature &
+    ProofTestsFeature,
 ): WatchFeature {
   return {
     watch: new WatchBridge({

@@ -4,6 +4,7 @@ import {
   createTestRuntime,
   grantOptions,
 } from '../../support/createTestRuntime';
+import { createSetup } from '../../support/proofTests';
 
 async function createBridge(options = ['pro']) {
   const phone = createTestRuntime();
@@ -137,6 +138,19 @@ test('a second rule cannot be added from the watch', async () => {
       unit: 'kN',
     }),
   ).toMatch(/already has/);
+});
+
+test('the log of a running proof test cannot be stopped', async () => {
+  const { runtime, cell, sendCommand } = await createBridge();
+  await runtime.proofTestRunner.startTest(createSetup(cell.id));
+  expect(
+    await sendCommand({
+      name: 'setRecording',
+      deviceId: cell.id,
+      isRecording: false,
+    }),
+  ).toMatch(/proof test/);
+  expect(runtime.recorder.store.getState().sessionIds).toHaveLength(1);
 });
 
 test('a command for a deleted rule is refused', async () => {

@@ -9,6 +9,7 @@ import { formatBannerText } from '../alarms/alertSummaryText';
 import type { EntitlementManager } from '../billing/EntitlementManager';
 import type { DeviceManager } from '../devices/DeviceManager';
 import type { LogRecorder } from '../logs/LogRecorder';
+import type { ProofTestLibrary } from '../proofTests/ProofTestLibrary';
 import type { SettingsManager } from '../settings/SettingsManager';
 import { convertFromKn, DISPLAY_DECIMALS, formatForce } from '../units/force';
 
@@ -27,6 +28,7 @@ export interface WatchDependencies {
   alerts: AlertCenter;
   devices: DeviceManager;
   entitlements: EntitlementManager;
+  proofTests: ProofTestLibrary;
   recorder: LogRecorder;
   settings: SettingsManager;
 }

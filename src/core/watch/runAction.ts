@@ -99,12 +99,15 @@ function acknowledgeAlert(
 }
 
 async function setRecording(
-  { recorder }: WatchDependencies,
+  { proofTests, recorder }: WatchDependencies,
   deviceId: string,
   shouldRecord: boolean,
 ): Promise<RefusalReason> {
   const sessionId = recorder.store.getState().sessionIdByDeviceId[deviceId];
   if (sessionId !== undefined && !shouldRecord) {
+    if (proofTests.getTest(sessionId)) {
+      return translate('watch.refusals.proofTest');
+    }
     await recorder.stop(sessionId);
   } else if (sessionId === undefined && shouldRecord) {
     const { status } = await recorder.start([deviceId]);

@@ -18,6 +18,7 @@ export const watch = {
     ruleMissing: 'This alarm was deleted on the phone.',
     ruleExists: 'This device already has an alarm.',
     deviceMissing: 'This device is no longer connected.',
+    proofTest: 'A proof test is running. End it on the phone.',
     noAnswer: 'The phone did not answer. Check the change on the phone.',
   },
   states: {
