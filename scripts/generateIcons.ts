@@ -87,7 +87,7 @@ function writeLaunchIcon(outputPath: string): void {
 }
 
 writeVectorDrawable(
-  'android/shared/res/drawable/ic_launcher_foreground.xml',
+  'android/common/res/drawable/ic_launcher_foreground.xml',
   { sizeDp: 108, origin: 0, extent: 108 },
   paths,
 );

@@ -77,7 +77,7 @@ describe('fonts', () => {
   });
 
   test('copies the fonts into both Android apps', () => {
-    expect(readProjectFile('android/shared/application.gradle')).toContain(
+    expect(readProjectFile('android/common/application.gradle')).toContain(
       `"${FONTS_DIRECTORY}"`,
     );
   });

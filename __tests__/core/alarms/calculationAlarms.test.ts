@@ -111,7 +111,7 @@ test('deleting a calculation deletes its rules', async () => {
   expect(alarms.listRules()).toEqual([]);
 });
 
-test('a total that is past its limit fires again after an input is reconnected by hand', async () => {
+test('a total that is past its limit fires again after an input is reconnected manually', async () => {
   const { devices, connectDevices, sendForce, countTriggers } =
     await createTotalHarness();
   sendForce('north', 21);

@@ -21,7 +21,7 @@ describe('the empty state', () => {
     expect(screen.getAllByTestId(/^tile-\d$/)).toHaveLength(4);
   });
 
-  test('restarts simulators that were disconnected by hand', async () => {
+  test('restarts simulators that were disconnected manually', async () => {
     const testRuntime = createTestRuntime();
     const [id] = startSteadySimulators(testRuntime, 2);
     testRuntime.runtime.devices.disconnect(id);

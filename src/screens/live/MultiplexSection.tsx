@@ -17,7 +17,7 @@ export function MultiplexSection(): ReactElement {
   const openTab = useOpenTab();
   const devices = useDevices();
 
-  // Simulation can already be on, with each simulator disconnected by hand.
+  // Simulation can already be on, with each simulator disconnected manually.
   const restartSimulation = (): void => {
     settings.updateSettings({ simulationOn: false });
     settings.updateSettings({ simulationOn: true });
