@@ -1,4 +1,4 @@
-const METHOD_NAMES = {
+export const METHOD_NAMES = {
   storage: ['getString', 'setString', 'removeKey', 'listKeys'],
   fileSystem: [
     'createDirectory',

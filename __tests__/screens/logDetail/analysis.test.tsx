@@ -48,6 +48,21 @@ test('the statistics describe the whole log', async () => {
   ]);
 });
 
+test('the statistics of a decimated log say what a sample is', async () => {
+  await openStoredLog(ROWS, {
+    prepare: ({ runtime }, sessionId) =>
+      runtime.logs.updateSession(sessionId, {
+        devices: runtime.logs
+          .getSession(sessionId)
+          .devices.map(device => ({ ...device, isDecimated: true })),
+      }),
+  });
+
+  expect(
+    screen.getByText(/Logged at 40 Hz.*largest force in its interval/),
+  ).toBeOnTheScreen();
+});
+
 test('the statistics follow the zoomed range', async () => {
   const app = await openStoredLog(ROWS);
 
