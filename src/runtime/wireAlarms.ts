@@ -13,6 +13,7 @@ import type { DevicesFeature } from './wireDevices';
 export interface AlarmsFeature {
   alarms: AlarmManager;
   alerts: AlertCenter;
+  alertChannels: AlertChannels;
   alertHistory: AlertHistory;
   faults: FaultMonitor;
   notificationAccess: NotificationAccess;
@@ -59,5 +60,12 @@ export function wireAlarms(
       void notificationAccess.requestIfNeeded();
     }
   });
-  return { alarms, alerts, alertHistory, faults, notificationAccess };
+  return {
+    alarms,
+    alerts,
+    alertChannels: channels,
+    alertHistory,
+    faults,
+    notificationAccess,
+  };
 }

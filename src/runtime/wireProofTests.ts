@@ -1,4 +1,3 @@
-import { AlertChannels } from '../core/alarms/AlertChannels';
 import { CellRegistry } from '../core/cells/CellRegistry';
 import { ProofTestLibrary } from '../core/proofTests/ProofTestLibrary';
 import { ProofTestRunner } from '../core/proofTests/ProofTestRunner';
@@ -32,7 +31,7 @@ export function wireProofTests(
     proofTests,
     proofTestRunner: new ProofTestRunner({
       ...dependencies,
-      channels: new AlertChannels(runtime),
+      channels: runtime.alertChannels,
     }),
     reportExporter: new ReportExporter({
       ...dependencies,
