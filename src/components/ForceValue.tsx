@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { formatForce } from '../core/units/force';
+import { formatMeasuredForce } from '../core/units/force';
 import type { Freshness } from '../types/device';
 import type { ForceUnit } from '../types/units';
 import { Measurement, type MeasurementProps } from './Measurement';
@@ -28,7 +28,7 @@ export function ForceValue({
   const isMuted = color !== 'onFill' && (!hasValue || freshness === 'stale');
   return (
     <Measurement
-      text={`${hasValue && isLowerBound ? '≥' : ''}${formatForce(shownKn, unit)}`}
+      text={formatMeasuredForce(shownKn, unit, isLowerBound)}
       unit={hasValue && !isUnitHidden ? unit : undefined}
       color={isMuted ? 'textSecondary' : color}
       {...measurementProps}

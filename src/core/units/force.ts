@@ -34,6 +34,16 @@ export function formatForce(forceKn: number | null, unit: ForceUnit): string {
   return forceKn < 0 && Number(digits) !== 0 ? `−${digits}` : digits;
 }
 
+/** Like `formatForce`, with "≥" before a force measured while the cell reported overload. */
+export function formatMeasuredForce(
+  forceKn: number | null,
+  unit: ForceUnit,
+  isLowerBound = false,
+): string {
+  const prefix = forceKn !== null && isLowerBound ? '≥' : '';
+  return prefix + formatForce(forceKn, unit);
+}
+
 export function formatForceWithUnit(
   forceKn: number | null,
   unit: ForceUnit,

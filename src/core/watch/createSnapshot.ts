@@ -11,7 +11,12 @@ import type { DeviceManager } from '../devices/DeviceManager';
 import type { LogRecorder } from '../logs/LogRecorder';
 import type { ProofTestLibrary } from '../proofTests/ProofTestLibrary';
 import type { SettingsManager } from '../settings/SettingsManager';
-import { convertFromKn, DISPLAY_DECIMALS, formatForce } from '../units/force';
+import {
+  convertFromKn,
+  DISPLAY_DECIMALS,
+  formatForce,
+  formatMeasuredForce,
+} from '../units/force';
 
 const THRESHOLD_STEPS: Record<ForceUnit, number> = {
   kN: 0.1,
@@ -85,7 +90,11 @@ function describeDevice(
     slot: device.slot,
     status,
     value: formatForce(hasValue ? value.lastValue : null, unit),
-    peak: `${value?.isPeakLowerBound ? '≥' : ''}${formatForce(value?.peak ?? null, unit)}`,
+    peak: formatMeasuredForce(
+      value?.peak ?? null,
+      unit,
+      value?.isPeakLowerBound,
+    ),
     batteryPct: value?.batteryPct ?? null,
     isSimulated: device.transport === 'sim',
     isInAlarm:
